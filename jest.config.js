@@ -1,0 +1,22 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+/** Screen tests (`*.test.tsx`) render the real routes under one platform's preset. */
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    moduleNameMapper,
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setupScreenTests.ts"],
+  };
+}
+
+module.exports = {
+  // The first render in a worker transforms every route.
+  testTimeout: 120_000,
+  projects: [
+    { displayName: "unit", testEnvironment: "node", testMatch: ["**/*.test.ts"], moduleNameMapper },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
