@@ -1,3 +1,4 @@
+import { TIME_PATTERN } from "@/lib/birth/birthTime";
 import { assertSupportedDate } from "@/lib/calendar/solarDate";
 
 import { findRuleIndex, getZoneRules, type ZoneRule } from "./zoneRules";
@@ -16,9 +17,6 @@ interface RuleMatch {
   /** One rule for a unique time; otherwise the rules before and after the transition. */
   rules: ZoneRule[];
 }
-
-/** Matches `HH:mm` from 00:00 to 23:59. */
-export const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
 /**
  * Returns a wall-clock reading as epoch milliseconds, as if the clock showed UTC.

@@ -1,0 +1,35 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { filterByName } from "@/lib/profiles/profileName";
+import type { Profile } from "@/stores/profileStore";
+
+/** A shorter list fits on one screen. */
+const MIN_SEARCHABLE_PROFILE_COUNT = 8;
+
+interface ProfileSearch {
+  isSearchable: boolean;
+  matches: Profile[];
+  /** The props of the list's `SearchField`. */
+  fieldProps: { label: string; value: string; onChangeText: (query: string) => void };
+}
+
+export function useProfileSearch(profiles: Profile[]): ProfileSearch {
+  const { t } = useTranslation("profiles");
+  const [query, setQuery] = useState("");
+  const matches = useMemo(() => filterByName(profiles, query), [profiles, query]);
+  return {
+    // A deletion can shorten the list during a search, and the query must remain clearable.
+    isSearchable: profiles.length >= MIN_SEARCHABLE_PROFILE_COUNT || query !== "",
+    matches,
+    fieldProps: { label: t("search.label"), value: query, onChangeText: setQuery },
+  };
+}
+
+export function NoMatchingProfile(): ReactNode {
+  const { t } = useTranslation("profiles");
+  return (
+    <EmptyState icon="search" color="profiles" title={t("search.emptyTitle")} message={t("search.emptyMessage")} />
+  );
+}

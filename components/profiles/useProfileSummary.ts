@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "@/hooks/useFormatters";
+import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
+import type { Profile } from "@/stores/profileStore";
+
+/** Returns the birth date, the gender and the stem-branch of the lunar birth year on one line. */
+export function useProfileSummary({ birthDate, gender }: Profile): string {
+  const { t } = useTranslation(["profiles", "common"]);
+  const { formatDate, formatYearName } = useFormatters();
+  return t("summary", {
+    date: formatDate(birthDate),
+    gender: t(`common:genders.${gender}`),
+    yearName: formatYearName(convertSolarToLunar(birthDate).year),
+  });
+}
