@@ -1,0 +1,103 @@
+import {
+  convertDateToDayNumber,
+  convertDayNumberToDate,
+  countDaysBetween,
+  findDateError,
+  getWeekdayIndex,
+  MAX_DATE,
+  MIN_DATE,
+} from "@/lib/calendar/solarDate";
+import { getCycleIndex, getOppositeBranch, getYearStemBranch, type StemBranch } from "@/lib/calendar/stemBranch";
+import { createRange } from "@/lib/math/range";
+
+import { ACTIVITIES, hasActivity, type Activity } from "./activities";
+import { computeDayAlmanac, type DayAlmanac } from "./dayAlmanac";
+import { findDayStars, type DayStarId } from "./dayStars";
+import { DEITIES, type DeityId } from "./deities";
+import { OFFICERS, type OfficerId } from "./officers";
+
+export interface DayQuery {
+  /** The first date to search, `YYYY-MM-DD`. */
+  startDate: string;
+  /** The last date to search, at most `MAX_RANGE_DAYS` after `startDate`. */
+  endDate: string;
+  activity: Activity;
+  /** Days that clash with any of these lunar birth years are excluded. */
+  birthLunarYears?: readonly number[];
+  weekendsOnly?: boolean;
+}
+
+export type DateRangeError = "invalidStartDate" | "invalidEndDate" | "reversed" | "tooLong";
+
+/** What recommends a day for an activity. */
+export interface DayReasons {
+  /** The day's deity, when it is auspicious. */
+  deity: DeityId | null;
+  /** The day's officer, when it favours the activity. */
+  officer: OfficerId | null;
+  /** The stars that favour the activity, by descending weight. */
+  stars: DayStarId[];
+}
+
+export const MAX_RANGE_DAYS = 366;
+const SATURDAY_INDEX = 5;
+
+/** Returns why a range cannot be searched, or null when it can. */
+export function findDateRangeError(startDate: string, endDate: string): DateRangeError | null {
+  if (findDateError(startDate) !== null) return "invalidStartDate";
+  if (findDateError(endDate) !== null) return "invalidEndDate";
+  const dayCount = countDaysBetween(startDate, endDate);
+  if (dayCount < 0) return "reversed";
+  return dayCount > MAX_RANGE_DAYS ? "tooLong" : null;
+}
+
+/**
+ * Returns the days that favour the activity, by descending score and then by date.
+ *
+ * @throws RangeError when `findDateRangeError` rejects the range, or `activity` is unknown.
+ */
+export function findAuspiciousDays(query: DayQuery): DayAlmanac[] {
+  assertValidQuery(query);
+  const { startDate, endDate, activity, birthLunarYears = [], weekendsOnly = false } = query;
+  const birthYears = birthLunarYears.map(getYearStemBranch);
+
+  return createRange(convertDateToDayNumber(startDate), convertDateToDayNumber(endDate))
+    .map(convertDayNumberToDate)
+    .filter((date) => !weekendsOnly || getWeekdayIndex(date) >= SATURDAY_INDEX)
+    .map(computeDayAlmanac)
+    .filter((day) => day.favours.includes(activity) && !birthYears.some((birthYear) => hasYearClash(day, birthYear)))
+    .sort((first, second) => second.score - first.score || (first.date < second.date ? -1 : 1));
+}
+
+export function findDayReasons(day: DayAlmanac, activity: Activity): DayReasons {
+  const deity = DEITIES[day.deity];
+  const officer = OFFICERS[day.officer];
+  return {
+    deity: deity.auspicious ? deity.id : null,
+    officer: hasActivity(officer.favoursMask, activity) ? officer.id : null,
+    stars: findDayStars(day.lunarMonth, getCycleIndex(day.stemBranch.day))
+      .filter((star) => hasActivity(star.favoursMask, activity))
+      .sort((first, second) => second.weight - first.weight)
+      .map((star) => star.id),
+  };
+}
+
+function assertValidQuery({ startDate, endDate, activity }: DayQuery): void {
+  if (findDateRangeError(startDate, endDate) !== null) {
+    throw new RangeError(
+      `endDate must be 0..${MAX_RANGE_DAYS} days after startDate, both in ${MIN_DATE}..${MAX_DATE}; ` +
+        `received startDate "${startDate}" and endDate "${endDate}"`,
+    );
+  }
+  if (!ACTIVITIES.includes(activity)) {
+    throw new RangeError(`activity must be one of ${ACTIVITIES.join(", ")}; received "${activity}"`);
+  }
+}
+
+/** A birth year clashes when the traditional table lists it, or when its branch is opposite the day's (lục xung). */
+function hasYearClash(day: DayAlmanac, birthYear: StemBranch): boolean {
+  return (
+    birthYear.branch === getOppositeBranch(day.stemBranch.day.branch) ||
+    day.clashingYears.some(({ stem, branch }) => stem === birthYear.stem && branch === birthYear.branch)
+  );
+}
