@@ -32,7 +32,7 @@ export function listDateDigits(date: SolarDate): number[] {
 
 /** Reduces the day, the month and the year separately, and returns them in that order. */
 export function reduceDateFields(date: SolarDate, stopValues: readonly number[] = []): DateFieldReduction[] {
-  return DATE_FIELDS.map((field) => ({ field, ...reduceTerms(splitDigits(date[field]), stopValues) }));
+  return DATE_FIELDS.map((field) => ({ field, ...reduceTerms([date[field]], stopValues) }));
 }
 
 /** Số chủ đạo by David Phillips's method: one sum over all digits. 33 is not kept and gives 6. */
