@@ -4,6 +4,7 @@ import {
   STAR_BRANCH_BY_TRINE,
   STAR_BRANCH_BY_YEAR,
 } from "@/lib/birth/sharedStars";
+import { getPolarity } from "@/lib/calendar/polarity";
 import type { StemBranch } from "@/lib/calendar/stemBranch";
 
 import { listKnownPillars, type Pillar, type PillarId, type Pillars } from "./pillars";
@@ -56,7 +57,7 @@ const STAR_RULES: Record<SymbolicStarId, StarRule> = {
   dichMa: createTrineRule(STAR_BRANCH_BY_TRINE.thienMa, ["year", "day"]),
   hoaCai: createTrineRule(STAR_BRANCH_BY_TRINE.hoaCai, ["year", "day"]),
   // Schools disagree on Dương Nhận for yin day masters, so only yang ones have it.
-  duongNhan: ({ branch }, { day }) => day.stem % 2 === 0 && branch === LOC_BRANCH_BY_STEM[day.stem] + 1,
+  duongNhan: ({ branch }, { day }) => getPolarity(day.stem) === "yang" && branch === LOC_BRANCH_BY_STEM[day.stem] + 1,
   kiepSat: createTrineRule(STAR_BRANCH_BY_TRINE.kiepSat, ["year", "day"]),
   vongThan: createTrineRule(VONG_THAN_BRANCH_BY_TRINE, ["year", "day"]),
   coThan: ({ branch }, { year }) => branch === STAR_BRANCH_BY_YEAR.coThan[year.branch],

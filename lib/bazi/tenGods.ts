@@ -1,4 +1,5 @@
 import { type ElementRelation, getElementRelation, getStemElement } from "@/lib/calendar/elements";
+import { getPolarity } from "@/lib/calendar/polarity";
 
 /** Keyed by how the day master's element acts on the other stem's element. */
 const TEN_GODS_BY_RELATION = {
@@ -14,5 +15,5 @@ export type TenGodId = (typeof TEN_GODS_BY_RELATION)[ElementRelation]["samePolar
 /** Returns the role of `stem` relative to the stem `dayMaster`. */
 export function getTenGod(dayMaster: number, stem: number): TenGodId {
   const tenGods = TEN_GODS_BY_RELATION[getElementRelation(getStemElement(dayMaster), getStemElement(stem))];
-  return dayMaster % 2 === stem % 2 ? tenGods.samePolarity : tenGods.oppositePolarity;
+  return getPolarity(dayMaster) === getPolarity(stem) ? tenGods.samePolarity : tenGods.oppositePolarity;
 }

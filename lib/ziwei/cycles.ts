@@ -55,6 +55,12 @@ export function findDecadeCycle(chart: ZiWeiChart, lunarYear: number): DecadeCyc
   return listDecadeCycles(chart).find((cycle) => cycle.startYear <= lunarYear && lunarYear <= cycle.endYear) ?? null;
 }
 
+/** Returns the lunar years that a chart can be viewed for: from the birth to the end of the last cycle. */
+export function getCycleYearRange(chart: ZiWeiChart): { firstYear: number; lastYear: number } {
+  const endYears = listDecadeCycles(chart).map((cycle) => cycle.endYear);
+  return { firstYear: chart.lunarDate.year, lastYear: Math.max(...endYears) };
+}
+
 /**
  * The annual palace moves forward for a male and backward for a female, whatever the direction of the decades.
  * @throws RangeError when `lunarYear` precedes the lunar birth year.

@@ -1,7 +1,6 @@
 import { getMonthStemBranch } from "@/lib/calendar/stemBranch";
-import { createRange } from "@/lib/math/range";
 
-import { ANNUAL_STAR_IDS, type AnnualCycle } from "./cycles";
+import { ANNUAL_STAR_IDS, type AnnualCycle, type DecadeCycle, listDecadeCycles } from "./cycles";
 import { getPalaceId, type PalaceId } from "./palaces";
 import {
   type Brightness,
@@ -28,6 +27,7 @@ export interface Palace {
   stem: number;
   branch: number;
   isBodyPalace: boolean;
+  decade: DecadeCycle;
   /** At most two. A palace with none (Vô Chính Diệu) is read through its opposite. */
   majorStars: PlacedStar<MajorStarId>[];
   transformations: PlacedStar<TransformationId>[];
@@ -50,10 +50,12 @@ function listStarsAtBranch<Id extends StarId | TransformationId>(
 /** Groups the natal and annual stars by palace. The result is indexed by branch. */
 export function listPalaces(chart: ZiWeiChart, annualCycle: AnnualCycle): Palace[] {
   const getNatalBranch = (starId: StarId): number => chart.starBranches[starId];
-  return createRange(0, 11).map((branch) => ({
+  const decadesByBranch = listDecadeCycles(chart).sort((first, second) => first.branch - second.branch);
+  return decadesByBranch.map((decade, branch) => ({
     id: getPalaceId(chart.lifePalace, branch),
     ...getMonthStemBranch(chart.year.stem, branch),
     isBodyPalace: branch === chart.bodyPalace,
+    decade,
     majorStars: listStarsAtBranch(MAJOR_STAR_IDS, getNatalBranch, branch),
     transformations: listStarsAtBranch(TRANSFORMATION_IDS, (id) => getNatalBranch(chart.transformations[id]), branch),
     otherStars: listStarsAtBranch(STAR_IDS, getNatalBranch, branch).filter((star) => star.category !== "major"),

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { getHiddenStems } from "@/lib/bazi/hiddenStems";
+import { getLifeStage } from "@/lib/bazi/lifeStage";
+import type { Pillar } from "@/lib/bazi/pillars";
+import { getTenGod } from "@/lib/bazi/tenGods";
+import { getBranchElement, getStemElement } from "@/lib/calendar/elements";
+import { STEM_IDS } from "@/lib/calendar/stemBranch";
+
+import { StemBranchStack } from "./StemBranchStack";
+
+interface PillarCardProps {
+  pillar: Pillar;
+  dayMaster: number;
+  onPress: () => void;
+}
+
+/** From the top: the ten god, the stem and branch with their elements, the hidden stems and the life stage. */
+export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }: PillarCardProps): ReactNode {
+  const { t } = useTranslation(["bazi", "common"]);
+  const isDayPillar = id === "day";
+  const borderClass = isDayPillar ? "border-action" : "border-hairline";
+  return (
+    <Touchable onPress={onPress} className={`flex-1 items-center rounded-compact border bg-card py-2 ${borderClass}`}>
+      <Text variant="label" color="secondary">
+        {t(`common:units.${id}`)}
+      </Text>
+      <View className="min-h-8 justify-center">
+        <Text variant="cellStrong" color={isDayPillar ? "action" : "primary"} className="text-center">
+          {isDayPillar ? t("concepts.dayMaster") : t(`tenGods.${getTenGod(dayMaster, stem)}`)}
+        </Text>
+      </View>
+      <StemBranchStack stem={stem} branch={branch} variant="heading" />
+      <Text variant="cell" color="tertiary">
+        {t(`common:elements.${getStemElement(stem)}`)} · {t(`common:elements.${getBranchElement(branch)}`)}
+      </Text>
+      <View className="my-2 grow items-center gap-0.5 self-stretch border-y border-hairline py-2">
+        {getHiddenStems(branch).map((hidden) => (
+          <Text key={hidden.stem} variant="cell" color="secondary" className="text-center">
+            <Text variant="cellStrong" color={getStemElement(hidden.stem)}>
+              {t(`common:stems.${STEM_IDS[hidden.stem]}`)}
+            </Text>{" "}
+            {t(`shortTenGods.${getTenGod(dayMaster, hidden.stem)}`)}
+          </Text>
+        ))}
+      </View>
+      <Text variant="cell" color="secondary">
+        {t(`lifeStages.${getLifeStage(dayMaster, branch)}`)}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Palace } from "@/lib/ziwei/palaceContents";
+import type { ZiWeiChart } from "@/lib/ziwei/ziWeiChart";
+import { useExplanation } from "@/providers/ExplanationContext";
+
+import { ChartCenter } from "./ChartCenter";
+import { DENSITIES, type Density, type Marker, MARKERS } from "./gridOptions";
+import { PalaceCell } from "./PalaceCell";
+import { PalaceGrid } from "./PalaceGrid";
+
+interface ChartBoardProps {
+  name: string;
+  chart: ZiWeiChart;
+  palaces: Palace[];
+  markedBranches: Record<Marker["id"], number[]>;
+  selectedBranch: number;
+  onSelectBranch: (branch: number) => void;
+}
+
+function MarkerLegend(): ReactNode {
+  const { t } = useTranslation(["ziwei", "ziweiReadings"]);
+  const showExplanation = useExplanation();
+  return (
+    <View className="flex-row flex-wrap">
+      {MARKERS.map(({ id, icon, color, concept }) => (
+        <Touchable
+          key={id}
+          className="min-h-11 min-w-11 grow flex-row items-center justify-center gap-0.5"
+          onPress={() =>
+            showExplanation({ title: t(`concepts.${concept}`), body: t(`ziweiReadings:concepts.${concept}`) })
+          }
+        >
+          <Icon name={icon} size={11} color={color} />
+          <Text variant="caption" color="secondary">
+            {t(`markers.${id}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** The twelve palaces with the density switch in their centre, and the legend. */
+export function ChartBoard(props: ChartBoardProps): ReactNode {
+  const { name, chart, palaces, markedBranches, selectedBranch, onSelectBranch } = props;
+  const { t } = useTranslation("ziwei");
+  const [density, setDensity] = useState<Density>("compact");
+  const densityOptions = DENSITIES.map((value) => ({ value, label: t(`densities.${value}`) }));
+
+  function renderCell(branch: number): ReactNode {
+    return (
+      <PalaceCell
+        palace={palaces[branch]}
+        density={density}
+        markers={MARKERS.filter((marker) => markedBranches[marker.id].includes(branch))}
+        isSelected={branch === selectedBranch}
+        onPress={() => onSelectBranch(branch)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <PalaceGrid voids={chart.voids} renderCell={renderCell}>
+        <ChartCenter name={name} chart={chart} density={density} />
+        <SegmentedControl label={t("densityLabel")} options={densityOptions} value={density} onChange={setDensity} />
+      </PalaceGrid>
+      <MarkerLegend />
+      <Text variant="label" color="tertiary" className="text-center">
+        {t("gridHint")}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function getPolarity(stem: number): "yang" | "yin" {
+  return stem % 2 === 0 ? "yang" : "yin";
+}
