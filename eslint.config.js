@@ -10,7 +10,7 @@ const LAYERS = ["dev", "app", "components", "hooks", "providers", "stores", "ser
 const layerZones = LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) }));
 
 module.exports = defineConfig([
-  globalIgnores(["dist", "ios", "android", "**/.expo"]),
+  globalIgnores(["**/dist", "ios", "android", "**/.expo"]),
   expoConfig,
   {
     rules: {
@@ -62,7 +62,15 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(?!\\./|@/lib/|@/data/|luxon$)", message: "lib/ may import only lib/ and data/." }] },
+        {
+          patterns: [
+            {
+              regex: "^(?!\\./|@/lib/|@/data/|luxon$)",
+              allowTypeImports: true,
+              message: "lib/ may import only lib/ and data/.",
+            },
+          ],
+        },
       ],
       "no-restricted-properties": [
         "error",

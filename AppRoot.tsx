@@ -1,0 +1,17 @@
+import "./global.css";
+
+import { ExpoRoot } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ServicesContext } from "@/providers/ServicesContext";
+import type { Services } from "@/services/services";
+
+const routeContext = require.context("./app", true, /\.tsx$/);
+
+export function AppRoot({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,42 @@
+import { Picker } from "@react-native-picker/picker";
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { COLORS } from "@/constants/colors";
+
+import type { ChoiceProps } from "./choice";
+import { FieldValue } from "./Field";
+
+/** The picker is a tall wheel on iOS. On Android it is a row that opens its own dialog. */
+export const IS_WHEEL_PICKER = Platform.OS === "ios";
+
+export function getSelectedLabel<Value>({ options, value }: ChoiceProps<Value>): string | null {
+  return options.find((option) => option.value === value)?.label ?? null;
+}
+
+/** The Android row takes no font and truncates narrow text, so it lies transparently over the app's own box. */
+export function OptionPicker<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
+  const { label, options, value, onChange } = props;
+  return (
+    <View>
+      {!IS_WHEEL_PICKER && (
+        <View aria-hidden>
+          <FieldValue text={getSelectedLabel(props)} />
+        </View>
+      )}
+      <Picker
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value}
+        // The native side can report a number as a string, so the value is looked up by index.
+        onValueChange={(_, index) => onChange(options[index].value)}
+        style={!IS_WHEEL_PICKER && [StyleSheet.absoluteFill, { opacity: 0 }]}
+        itemStyle={{ color: COLORS.primary, fontSize: 18 }}
+      >
+        {options.map((option) => (
+          <Picker.Item key={option.value} label={option.label} value={option.value} />
+        ))}
+      </Picker>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import { type PropsWithChildren, type ReactNode, type Ref, use } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useContentPadding } from "@/hooks/useContentPadding";
+import { TabScreenContext } from "@/providers/TabScreenContext";
+
+import { Background } from "./Background";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface ScreenProps extends PropsWithChildren {
+  /** A string is set as the heading; pass an element for a control such as a date button. */
+  title: ReactNode;
+  /** Controls at the right of the header. */
+  actions?: ReactNode;
+}
+
+function ScreenHeader({ title, actions }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const isTabScreen = use(TabScreenContext);
+  return (
+    <View className={`min-h-16 flex-row items-center py-2 pr-2 ${isTabScreen ? "pl-4" : "pl-1"}`}>
+      {!isTabScreen && <IconButton icon="chevron-back" label={t("actions.back")} onPress={router.back} />}
+      <View className="flex-1 items-start">
+        {typeof title === "string" ? (
+          <Text role="heading" variant={isTabScreen ? "title" : "heading"} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+/** The background, safe area, header and keyboard avoidance, for a screen that brings its own list or pager. */
+export function ScreenFrame({ title, actions, children }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1">
+      <Background />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+        <ScreenHeader title={title} actions={actions} />
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function ScreenScrollView({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+  return (
+    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={useContentPadding()}>
+      <View className="gap-3">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** A screen whose children scroll in one column. */
+export function Screen({ children, ...headerProps }: ScreenProps): ReactNode {
+  return (
+    <ScreenFrame {...headerProps}>
+      <ScreenScrollView>{children}</ScreenScrollView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+import type { Language } from "@/lib/text/languages";
+import { createI18n } from "@/locales/i18n";
+
+import { PREVIEW_URL } from "./baseConfig";
+
+/** Thursday 2027-01-07, 10:00 in Vietnam. */
+const START_TIME = new Date("2027-01-07T03:00:00Z");
+
+export interface AppFixtures {
+  language: Language;
+  /** Looks up `"namespace:key"` in the test's language. */
+  t: (key: string, variables?: Record<string, unknown>) => string;
+  /** Opens `url` with `records` (version 1 data by storage key) already stored. */
+  openApp: (url: string, records?: Record<string, unknown>) => Promise<void>;
+}
+
+/** A test fails on a console error, an uncaught exception, or a request that leaves the preview server. */
+export const test = baseTest.extend<AppFixtures>({
+  language: ["vi", { option: true }],
+  t: ({ language }, provideFixture) => provideFixture(createI18n(language).t as AppFixtures["t"]),
+  openApp: async ({ page, language }, provideFixture) => {
+    const errors: string[] = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    await page.route(
+      (url) => url.origin !== PREVIEW_URL,
+      (route) => {
+        errors.push(`Request outside the preview server: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    // Keeps a running dev server from reloading the page when a file changes.
+    await page.routeWebSocket(/localhost/, () => {});
+    await page.clock.setSystemTime(START_TIME);
+
+    await provideFixture(async (url, records) => {
+      const entries = Object.entries({ settings: { lang: language, dreamRegion: "north" }, ...records });
+      await page.addInitScript((initialEntries) => {
+        if (localStorage.length > 0) return;
+        for (const [key, data] of initialEntries) localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+      }, entries);
+      await page.goto(url);
+      await page.getByRole("button").or(page.getByRole("tab")).first().waitFor();
+    });
+
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,1 @@
+export { BASE_CONFIG as default } from "../browser/baseConfig";

@@ -1,0 +1,5 @@
+import { NativePager } from "@/services/NativePager";
+
+import { registerDevApp } from "./registerDevApp";
+
+registerDevApp({ Pager: NativePager });

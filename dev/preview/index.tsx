@@ -1,0 +1,4 @@
+import { registerDevApp } from "../registerDevApp";
+import { PreviewPager } from "./PreviewPager";
+
+registerDevApp({ Pager: PreviewPager });

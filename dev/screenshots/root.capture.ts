@@ -1,0 +1,3 @@
+import { captureScreen } from "./captureScreen";
+
+captureScreen("not-found", { url: "/no-such-route" });

@@ -1,0 +1,15 @@
+import { z } from "zod/v3";
+
+import { LANGUAGES } from "@/lib/text/languages";
+
+import { createSingleRecordStore } from "./storage/singleRecordStore";
+
+const settingsSchema = z.object({
+  lang: z.enum(LANGUAGES),
+  dreamRegion: z.enum(["north", "south"]),
+});
+
+export const useSettingsStore = createSingleRecordStore(
+  { name: "settings", version: 1, schema: settingsSchema },
+  { lang: "vi", dreamRegion: "north" },
+);

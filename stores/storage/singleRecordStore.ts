@@ -1,0 +1,44 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+
+import { createLoadState, type LoadState, waitUntilLoaded } from "./loadState";
+import { parseRecord, readRecords, type RecordFormat, writeRecord } from "./records";
+
+export interface SingleRecordState<Value> extends LoadState {
+  value: Value;
+  /** Changes `value` after the storage has confirmed, and rejects when it fails. */
+  update: (changes: Partial<Value>) => Promise<void>;
+}
+
+/** A single record has only one key, so an unreadable value is copied to `unreadable:<name>` before it is replaced. */
+async function backUpUnreadableValue<Value>(format: RecordFormat<Value>): Promise<void> {
+  const json = await AsyncStorage.getItem(format.name);
+  if (json !== null && parseRecord(format, json) === null) {
+    await AsyncStorage.setItem(`unreadable:${format.name}`, json);
+  }
+}
+
+/** Creates a store for one record, which has `defaultValue` until a readable one is stored. */
+export function createSingleRecordStore<Value extends object>(
+  format: RecordFormat<Value>,
+  defaultValue: Value,
+): UseBoundStore<StoreApi<SingleRecordState<Value>>> {
+  return create<SingleRecordState<Value>>((setState, getState) => {
+    async function readStorage(): Promise<void> {
+      const { records, unreadableCount } = await readRecords(format, [format.name]);
+      setState({ value: records[0] ?? defaultValue, unreadableCount });
+    }
+
+    return {
+      ...createLoadState({ getState, setState, readStorage }),
+      value: defaultValue,
+      update: async (changes) => {
+        await waitUntilLoaded(getState);
+        await backUpUnreadableValue(format);
+        const value = { ...getState().value, ...changes };
+        await writeRecord(format, format.name, value);
+        setState({ value, unreadableCount: 0 });
+      },
+    };
+  });
+}

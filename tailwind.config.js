@@ -1,0 +1,19 @@
+const plugin = require("tailwindcss/plugin");
+
+const { COLORS } = require("./constants/colors");
+const { FONT_FAMILIES } = require("./constants/fonts");
+const { RADII } = require("./constants/layout");
+
+module.exports = {
+  content: ["./app/**/*.tsx", "./components/**/*.{ts,tsx}"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { ...COLORS, transparent: "transparent" },
+    extend: {
+      fontFamily: FONT_FAMILIES,
+      borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
+    },
+  },
+  plugins: [plugin(({ addUtilities }) => addUtilities({ ".pressed": { opacity: "0.75", transform: "scale(0.985)" } }))],
+};
