@@ -5,7 +5,9 @@
 import earthTheory from "astronomia/data/vsop87Dearth";
 
 import { findAngleCrossing } from "@/lib/astronomy/angleCrossing";
-import { computeMoonLongitude, computeSunLongitude, TROPICAL_YEAR_MILLIS } from "@/lib/astronomy/luminaries";
+import { computeMoonLongitude, computeSunLongitude } from "@/lib/astronomy/luminaries";
+import type { ValueAndRate } from "@/lib/astronomy/poissonSeries";
+import { TROPICAL_YEAR_MILLIS } from "@/lib/astronomy/timeScales";
 import { MAX_YEAR, MILLIS_PER_DAY, MIN_YEAR } from "@/lib/calendar/solarDate";
 import { createRange } from "@/lib/math/range";
 
@@ -26,14 +28,14 @@ const DEGREES_PER_TERM = 15;
 const earthOrbit = buildPreciseOrbitSeries(earthTheory);
 const moonSeries = buildMoonLongitudeSeries(MOON_MIN_AMPLITUDE_ARCSECONDS);
 
+function computeMoonElongation(centuries: number): ValueAndRate {
+  const moon = computeMoonLongitude(moonSeries, centuries);
+  const sun = computeSunLongitude(earthOrbit, centuries);
+  return { value: moon.value - sun.value, rate: moon.rate - sun.rate };
+}
+
 function findNewMoon(estimateUtcMillis: number): number {
-  return findAngleCrossing({
-    computeDegrees: (utcMillis) =>
-      computeMoonLongitude(moonSeries, utcMillis) - computeSunLongitude(earthOrbit, utcMillis),
-    periodMillis: SYNODIC_MONTH_MILLIS,
-    targetDegrees: 0,
-    estimateUtcMillis,
-  });
+  return findAngleCrossing(computeMoonElongation, 0, estimateUtcMillis);
 }
 
 function findNewMoons(): number[] {
@@ -45,12 +47,11 @@ function findNewMoons(): number[] {
 function findSolarTerms(year: number): number[] {
   return createRange(0, 360 / DEGREES_PER_TERM - 1).map((index) => {
     const arcDegrees = index * DEGREES_PER_TERM;
-    return findAngleCrossing({
-      computeDegrees: (utcMillis) => computeSunLongitude(earthOrbit, utcMillis),
-      periodMillis: TROPICAL_YEAR_MILLIS,
-      targetDegrees: FIRST_TERM.longitude + arcDegrees,
-      estimateUtcMillis: Date.UTC(year, 0, FIRST_TERM.januaryDay) + (arcDegrees / 360) * TROPICAL_YEAR_MILLIS,
-    });
+    return findAngleCrossing(
+      (centuries) => computeSunLongitude(earthOrbit, centuries),
+      FIRST_TERM.longitude + arcDegrees,
+      Date.UTC(year, 0, FIRST_TERM.januaryDay) + (arcDegrees / 360) * TROPICAL_YEAR_MILLIS,
+    );
   });
 }
 

@@ -1,24 +1,25 @@
-import { computeSignedArc } from "./angles";
+import { computeSignedArc, RADIANS_PER_DEGREE } from "./angles";
+import type { ValueAndRate } from "./poissonSeries";
+import { convertMillisToCenturies, MILLIS_PER_CENTURY } from "./timeScales";
 
-interface AngleCrossingSearch {
-  /** An angle in degrees that always increases, at a rate within 25% of its mean. */
-  computeDegrees: (utcMillis: number) => number;
-  /** The mean time in which the angle advances by 360°. */
-  periodMillis: number;
-  targetDegrees: number;
-  estimateUtcMillis: number;
-}
+/** Newton's method converges quadratically: for the Sun and Moon, a step this small leaves less than 0.01″ of error. */
+const FINAL_STEP_DEGREES = 0.02;
 
-const TOLERANCE_MILLIS = 10;
-
-/** Returns the instant nearest `estimateUtcMillis` at which the angle equals `targetDegrees`, in whole milliseconds. */
-export function findAngleCrossing(search: AngleCrossingSearch): number {
-  let utcMillis = search.estimateUtcMillis;
-  let correctionMillis: number;
+/**
+ * Returns the instant nearest `estimateUtcMillis` at which an angle equals `targetDegrees`, in whole milliseconds.
+ * `computeAngle` returns radians, and must always increase.
+ */
+export function findAngleCrossing(
+  computeAngle: (centuries: number) => ValueAndRate,
+  targetDegrees: number,
+  estimateUtcMillis: number,
+): number {
+  let utcMillis = estimateUtcMillis;
+  let stepDegrees: number;
   do {
-    const remainingDegrees = computeSignedArc(search.computeDegrees(utcMillis), search.targetDegrees);
-    correctionMillis = (remainingDegrees / 360) * search.periodMillis;
-    utcMillis += correctionMillis;
-  } while (Math.abs(correctionMillis) > TOLERANCE_MILLIS);
+    const angle = computeAngle(convertMillisToCenturies(utcMillis));
+    stepDegrees = computeSignedArc(angle.value / RADIANS_PER_DEGREE, targetDegrees);
+    utcMillis += ((stepDegrees * RADIANS_PER_DEGREE) / angle.rate) * MILLIS_PER_CENTURY;
+  } while (Math.abs(stepDegrees) > FINAL_STEP_DEGREES);
   return Math.round(utcMillis);
 }

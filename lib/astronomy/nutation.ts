@@ -39,6 +39,11 @@ export function computeNutationInLongitude(centuries: number): ValueAndRate {
   return evaluatePoissonSeries(LONGITUDE_SERIES, centuries);
 }
 
+/** Adds the rate too: without it, the stations of the outer planets move by up to 100 minutes. */
+export function applyNutation(longitude: ValueAndRate, nutation: ValueAndRate): ValueAndRate {
+  return { value: longitude.value + nutation.value, rate: longitude.rate + nutation.rate };
+}
+
 /** Returns the angle between the ecliptic and the true equator, in radians (IAU 2006 mean obliquity plus nutation). */
 export function computeTrueObliquity(centuries: number): number {
   const meanArcseconds = 84381.406 - 46.836769 * centuries;

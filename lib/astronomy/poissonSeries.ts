@@ -12,11 +12,13 @@ export interface ValueAndRate {
 }
 
 const NUMBERS_PER_TERM = 3;
+/** A term with a smaller rate, per century, is left out of the derivative. This saves most of the sines. */
+const MIN_TERM_RATE = 0.001;
 
 /** Evaluates the series and its derivative by Horner's method. */
 export function evaluatePoissonSeries(series: PoissonSeries, centuries: number): ValueAndRate {
   // Hermes interprets bytecode, so it would look up the global `Math` for every term.
-  const { cos, sin } = Math;
+  const { abs, cos, sin } = Math;
   let value = 0;
   let rate = 0;
   for (let power = series.length - 1; power >= 0; power--) {
@@ -29,7 +31,8 @@ export function evaluatePoissonSeries(series: PoissonSeries, centuries: number):
       const frequency = terms[index + 2];
       const angle = terms[index + 1] + frequency * centuries;
       value += amplitude * cos(angle);
-      rate -= amplitude * frequency * sin(angle);
+      const peakRate = amplitude * frequency;
+      if (abs(peakRate) >= MIN_TERM_RATE) rate -= peakRate * sin(angle);
     }
   }
   return { value, rate };

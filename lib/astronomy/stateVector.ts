@@ -23,6 +23,8 @@ export interface OrbitSeries {
 export const SUN_STATE: StateVector = { x: 0, y: 0, z: 0, velocityX: 0, velocityY: 0 };
 
 const LIGHT_SPEED_AU_PER_CENTURY = 173.1446327 * DAYS_PER_CENTURY;
+/** Radians per century. */
+const EARTH_MEAN_MOTION = 628.3076;
 
 export function evaluateOrbitSeries(orbit: OrbitSeries, centuries: number): StateVector {
   const longitude = evaluatePoissonSeries(orbit.longitude, centuries);
@@ -58,8 +60,13 @@ export function computeGeocentricLongitude(body: StateVector, earth: StateVector
 
   const apparentX = offsetX - lightTimeCenturies * velocityX;
   const apparentY = offsetY - lightTimeCenturies * velocityY;
+
+  // Earth accelerates towards the Sun during the light time, which delays Neptune's stations by four hours.
+  const velocityChangePerAu = lightTimeCenturies * EARTH_MEAN_MOTION ** 2;
+  const apparentVelocityX = velocityX - velocityChangePerAu * earth.x;
+  const apparentVelocityY = velocityY - velocityChangePerAu * earth.y;
   return {
     value: Math.atan2(apparentY, apparentX),
-    rate: (apparentX * velocityY - apparentY * velocityX) / (apparentX * apparentX + apparentY * apparentY),
+    rate: (apparentX * apparentVelocityY - apparentY * apparentVelocityX) / (apparentX ** 2 + apparentY ** 2),
   };
 }

@@ -6,6 +6,8 @@ import type { PoissonSeries } from "@/lib/astronomy/poissonSeries";
 import type { OrbitSeries } from "@/lib/astronomy/stateVector";
 import { createRange } from "@/lib/math/range";
 
+import { roundToTolerance } from "./numericJson";
+
 /** centuries^`power` × `amplitude` × cos(`phase` + `frequency` × centuries). */
 interface SeriesTerm {
   power: number;
@@ -25,9 +27,12 @@ export interface Vsop87Theory {
 
 const CENTURIES_PER_MILLENNIUM = 10;
 
+/** The IAU 2006 precession rate minus the IAU 1976 rate, which VSOP87D and `astronomia` use. */
+export const PRECESSION_CORRECTION_ARCSECONDS_PER_CENTURY = -0.3;
+
 // The following three are polynomials in centuries, lowest power first.
 /** Refers VSOP87D longitudes to the equinox of the IAU 2006 precession. */
-const EQUINOX_CORRECTION_ARCSECONDS = [-0.09, -0.3];
+const EQUINOX_CORRECTION_ARCSECONDS = [-0.09, PRECESSION_CORRECTION_ARCSECONDS_PER_CENTURY];
 /** Refers ELP/MPP02 longitudes from the equinox of J2000.0 to that of date. */
 const PRECESSION_ARCSECONDS = [0, 5028.79695, 1.112];
 /** The Moon's motion during the 1.28 s that its light travels. */
@@ -35,10 +40,6 @@ const MOON_LIGHT_TIME_ARCSECONDS = [-0.704];
 
 /** The rounding error of one number, as a fraction of the smallest amplitude that is kept. */
 const ROUNDING_FRACTION = 0.02;
-
-export function roundToTolerance(value: number, tolerance: number): number {
-  return Number(value.toFixed(Math.max(0, Math.ceil(-Math.log10(tolerance)))));
-}
 
 function createPolynomialTerms(coefficients: number[], radiansPerUnit: number): SeriesTerm[] {
   return coefficients.map((value, power) => ({ power, amplitude: value * radiansPerUnit, phase: 0, frequency: 0 }));
