@@ -11,8 +11,16 @@ export default function TodayRoute(): ReactNode {
     <AlmanacScreen
       actions={
         <>
-          <IconButton icon="search-outline" label={t("header.dayFinder")} onPress={() => router.navigate("/day-finder")} />
-          <IconButton icon="calendar-outline" label={t("header.calendar")} onPress={() => router.navigate("/calendar")} />
+          <IconButton
+            icon="search-outline"
+            label={t("header.dayFinder")}
+            onPress={() => router.navigate("/day-finder")}
+          />
+          <IconButton
+            icon="calendar-outline"
+            label={t("header.calendar")}
+            onPress={() => router.navigate("/calendar")}
+          />
         </>
       }
     />

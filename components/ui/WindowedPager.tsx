@@ -42,11 +42,10 @@ export function WindowedPager({
   // The neighbours mount after the first frame.
   const neighbourCount = useDeferredValue(1, 0);
   const recentringSlot = findRecentringSlot(pageIndex, pageCount, visibleSlot);
-  const jumpSlot = isSwiping ? null : recentringSlot;
 
   useEffect(() => {
-    if (jumpSlot !== null) pagerRef.current?.setPageWithoutAnimation(jumpSlot);
-  }, [jumpSlot]);
+    if (recentringSlot !== null && !isSwiping) pagerRef.current?.setPageWithoutAnimation(recentringSlot);
+  }, [recentringSlot, isSwiping]);
 
   function getSlotPageIndex(slot: number): number {
     return Math.max(0, Math.min(pageIndex + slot - visibleSlot, pageCount - 1));
@@ -59,7 +58,7 @@ export function WindowedPager({
   }
 
   function renderSlotContent(slot: number): ReactNode {
-    if (slot === jumpSlot) return renderPage(pageIndex);
+    if (slot === recentringSlot) return renderPage(pageIndex);
     return Math.abs(slot - visibleSlot) <= neighbourCount ? renderPage(getSlotPageIndex(slot)) : null;
   }
 

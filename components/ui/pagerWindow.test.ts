@@ -29,6 +29,8 @@ describe("findRecentringSlot", () => {
     ["null within 10 slots of the centre", 500, 40, null],
     ["the centre after 11 forward swipes", 500, 41, 30],
     ["the centre after 11 backward swipes", 500, 19, 30],
+    ["a later slot when only the first pages are outside the window", 24, 19, 24],
+    ["an earlier slot when only the last pages are outside the window", 975, 41, 36],
     ["an earlier slot when the window starts before the first page", 29, 30, 29],
     ["a later slot when the window ends after the last page", 970, 30, 31],
   ])("returns %s", (_, pageIndex, visibleSlot, expected) => {

@@ -58,6 +58,8 @@ export interface DayAlmanac {
   festivals: FestivalId[];
 }
 
+export type DepartureSpiritId = keyof DayAlmanac["departureDirections"];
+
 /** @throws RangeError when `date` is not a `YYYY-MM-DD` date in 1900–2100. */
 export function computeDayAlmanac(date: string): DayAlmanac {
   assertSupportedDate(date);

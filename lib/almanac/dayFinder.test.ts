@@ -1,6 +1,6 @@
 import { ACTIVITIES } from "./activities";
 import { computeDayAlmanac } from "./dayAlmanac";
-import { findAuspiciousDays, findDateRangeError, findDayReasons } from "./dayFinder";
+import { findAuspiciousDays, findDateRangeError, findDayReasons, getLongestDateRange } from "./dayFinder";
 
 const YEAR_QUERY = { startDate: "2027-01-01", endDate: "2027-12-31", activity: "wedding" };
 /** 2027-01-08 is Đinh Hợi. Its clashing years are Kỷ Tỵ, Quý Tỵ, Quý Mùi and Quý Sửu. */
@@ -17,6 +17,15 @@ describe("findDateRangeError", () => {
     ["2100-12-01", "2101-01-01", "invalidEndDate"],
   ])("for %s to %s returns %s", (startDate, endDate, expected) => {
     expect(findDateRangeError(startDate, endDate)).toBe(expected);
+  });
+});
+
+describe("getLongestDateRange", () => {
+  test.each([
+    ["2027-01-07", { startDate: "2027-01-07", endDate: "2028-01-08" }],
+    ["2100-12-01", { startDate: "2099-12-30", endDate: "2100-12-31" }],
+  ])("returns 366 supported days that include %s", (startDate, expected) => {
+    expect(getLongestDateRange(startDate)).toEqual(expected);
   });
 });
 

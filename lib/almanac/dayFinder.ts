@@ -1,4 +1,5 @@
 import {
+  addDays,
   convertDateToDayNumber,
   convertDayNumberToDate,
   countDaysBetween,
@@ -7,13 +8,13 @@ import {
   MAX_DATE,
   MIN_DATE,
 } from "@/lib/calendar/solarDate";
-import { getCycleIndex, getOppositeBranch, getYearStemBranch, type StemBranch } from "@/lib/calendar/stemBranch";
+import { getOppositeBranch, getYearStemBranch, type StemBranch } from "@/lib/calendar/stemBranch";
 import { createRange } from "@/lib/math/range";
 
 import { ACTIVITIES, hasActivity, type Activity } from "./activities";
 import { computeDayAlmanac, type DayAlmanac } from "./dayAlmanac";
-import { findDayStars, type DayStarId } from "./dayStars";
-import { DEITIES, type DeityId } from "./deities";
+import { getDayStarsById, type DayStarId } from "./dayStars";
+import { DEITIES } from "./deities";
 import { OFFICERS, type OfficerId } from "./officers";
 
 export interface DayQuery {
@@ -31,8 +32,7 @@ export type DateRangeError = "invalidStartDate" | "invalidEndDate" | "reversed" 
 
 /** What recommends a day for an activity. */
 export interface DayReasons {
-  /** The day's deity, when it is auspicious. */
-  deity: DeityId | null;
+  isDeityAuspicious: boolean;
   /** The day's officer, when it favours the activity. */
   officer: OfficerId | null;
   /** The stars that favour the activity, by descending weight. */
@@ -69,13 +69,18 @@ export function findAuspiciousDays(query: DayQuery): DayAlmanac[] {
     .sort((first, second) => second.score - first.score || (first.date < second.date ? -1 : 1));
 }
 
+/** Returns the longest valid range from `startDate`. Near the end of 2100 it starts earlier instead. */
+export function getLongestDateRange(startDate: string): Pick<DayQuery, "startDate" | "endDate"> {
+  const endDate = addDays(startDate, Math.min(MAX_RANGE_DAYS, countDaysBetween(startDate, MAX_DATE)));
+  return { startDate: addDays(endDate, -MAX_RANGE_DAYS), endDate };
+}
+
 export function findDayReasons(day: DayAlmanac, activity: Activity): DayReasons {
-  const deity = DEITIES[day.deity];
   const officer = OFFICERS[day.officer];
   return {
-    deity: deity.auspicious ? deity.id : null,
+    isDeityAuspicious: DEITIES[day.deity].auspicious,
     officer: hasActivity(officer.favoursMask, activity) ? officer.id : null,
-    stars: findDayStars(day.lunarMonth, getCycleIndex(day.stemBranch.day))
+    stars: getDayStarsById(day.goodStars)
       .filter((star) => hasActivity(star.favoursMask, activity))
       .sort((first, second) => second.weight - first.weight)
       .map((star) => star.id),

@@ -1,11 +1,7 @@
 import { computeDayScore } from "./dayScore";
-import { DAY_STARS } from "./dayStars";
+import { DAY_STARS, getDayStarsById } from "./dayStars";
 
 const PLAIN_DAY = { isDeityAuspicious: true, officerRating: "neutral", stars: [], isTabooDay: false };
-
-function selectStars(...starIds) {
-  return DAY_STARS.filter((star) => starIds.includes(star.id));
-}
 
 describe("computeDayScore", () => {
   test.each([
@@ -13,24 +9,26 @@ describe("computeDayScore", () => {
     ["an inauspicious deity", { isDeityAuspicious: false }, 38],
     ["a good officer", { officerRating: "good" }, 68],
     ["a bad officer", { officerRating: "bad" }, 56],
-    ["a good star of weight 3", { stars: selectStars("thienDuc") }, 68],
-    ["a bad star of weight 2", { stars: selectStars("daiHao") }, 58],
+    ["a good star of weight 3", { stars: getDayStarsById(["thienDuc"]) }, 68],
+    ["a bad star of weight 2", { stars: getDayStarsById(["daiHao"]) }, 58],
     ["a taboo day", { isTabooDay: true }, 52],
   ])("scores %s", (_, overrides, expected) => {
     expect(computeDayScore({ ...PLAIN_DAY, ...overrides }).score).toBe(expected);
   });
 
   test("limits a taboo day to 59", () => {
-    const stars = selectStars("thienDuc", "nguyetDuc");
+    const stars = getDayStarsById(["thienDuc", "nguyetDuc"]);
     expect(computeDayScore({ ...PLAIN_DAY, stars, isTabooDay: true }).score).toBe(59);
   });
 
   test.each(["satChu", "thoTu"])("limits a day with %s to 59", (starId) => {
-    expect(computeDayScore({ ...PLAIN_DAY, stars: selectStars("thienDuc", starId) }).score).toBe(59);
+    expect(computeDayScore({ ...PLAIN_DAY, stars: getDayStarsById(["thienDuc", starId]) }).score).toBe(59);
   });
 
   test("gives hoatDieu no points on a thoTu day", () => {
-    expect(computeDayScore({ ...PLAIN_DAY, stars: selectStars("hoatDieu", "thoTu") }).breakdown.goodStars).toBe(0);
+    expect(computeDayScore({ ...PLAIN_DAY, stars: getDayStarsById(["hoatDieu", "thoTu"]) }).breakdown.goodStars).toBe(
+      0,
+    );
   });
 
   test.each([

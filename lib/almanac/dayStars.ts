@@ -9,7 +9,7 @@ export interface DayStar extends ActivityEffect {
   id: DayStarId;
   polarity: "good" | "bad";
   /** 1 for a minor star up to 3 for a major one. */
-  weight: number;
+  weight: 1 | 2 | 3;
 }
 
 function omitGeneralVerdict(activities: ActivityList): ActivityList {
@@ -44,4 +44,9 @@ export function findDayStars(lunarMonth: number, dayCycleIndex: number): DayStar
 /** Returns the stars that count toward the score. Hoạt Điệu has no good effect on a Thọ Tử day. */
 export function selectEffectiveStars(stars: readonly DayStar[]): readonly DayStar[] {
   return stars.some((star) => star.id === "thoTu") ? stars.filter((star) => star.id !== "hoatDieu") : stars;
+}
+
+/** Returns the stars that have the given ids, in table order. */
+export function getDayStarsById(starIds: readonly DayStarId[]): DayStar[] {
+  return DAY_STARS.filter((star) => starIds.includes(star.id));
 }

@@ -16,8 +16,6 @@ export const DEITIES = [
   { id: "cauTran", auspicious: false },
 ] as const;
 
-export type DeityId = (typeof DEITIES)[number]["id"];
-
 /**
  * Returns the index into `DEITIES` for a day within its lunar month, or an hour within its day.
  * Thanh Long is at Tý when `parentBranch` is Dần, and advances two branches for each later `parentBranch`.

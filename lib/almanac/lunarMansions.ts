@@ -30,6 +30,6 @@ export function getLunarMansionIndex(dayNumber: number): number {
   return wrapIndex(dayNumber - EPOCH_DAY_NUMBER, LUNAR_MANSION_IDS.length);
 }
 
-export function isLunarMansionAuspicious(mansionId: LunarMansionId): boolean {
-  return AUSPICIOUS_MANSION_IDS.includes(mansionId);
+export function getLunarMansionRating(mansionId: LunarMansionId): "good" | "bad" {
+  return AUSPICIOUS_MANSION_IDS.includes(mansionId) ? "good" : "bad";
 }

@@ -1,4 +1,5 @@
-export type Rating = "good" | "neutral" | "bad";
+export const RATINGS = ["good", "neutral", "bad"] as const;
+export type Rating = (typeof RATINGS)[number];
 
 export const MIN_GOOD_SCORE = 60;
 export const MAX_BAD_SCORE = 40;

@@ -1,0 +1,28 @@
+import { memo, type ReactNode } from "react";
+
+import { Disclaimer } from "@/components/ui/Disclaimer";
+import { ScreenScrollView } from "@/components/ui/Screen";
+import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
+
+import { ActivityCards } from "./ActivityCards";
+import { ClashSection, DepartureSection, RulerSection } from "./DayDetails";
+import { DaySummaryCard } from "./DaySummaryCard";
+import { HourGrid } from "./HourGrid";
+import { StarSections } from "./StarSections";
+
+/** Memoized, so a swipe computes and renders only the page that enters the pager's window. */
+export const DayPage = memo(function DayPage({ date }: { date: string }): ReactNode {
+  const almanac = computeDayAlmanac(date);
+  return (
+    <ScreenScrollView>
+      <DaySummaryCard almanac={almanac} />
+      <HourGrid almanac={almanac} />
+      <ActivityCards almanac={almanac} />
+      <StarSections almanac={almanac} />
+      <RulerSection almanac={almanac} />
+      <DepartureSection almanac={almanac} />
+      <ClashSection almanac={almanac} />
+      <Disclaimer />
+    </ScreenScrollView>
+  );
+});
