@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/**", "dev/e2e/**"];
 const NON_PRODUCTION_FILES = [...TEST_FILES, "dev/**", "scripts/**", "benchmarks/**"];
@@ -13,6 +13,8 @@ module.exports = defineConfig([
   globalIgnores(["**/dist", "ios", "android", "**/.expo"]),
   expoConfig,
   {
+    // dev/ has its own package.json but shares the root's packages.
+    settings: { "import/external-module-folders": [`${__dirname}/node_modules`] },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": [

@@ -1,4 +1,7 @@
-const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/$1",
+  "^@react-native-async-storage/async-storage$": "@react-native-async-storage/async-storage/jest/async-storage-mock",
+};
 
 /** Screen tests (`*.test.tsx`) render the real routes under one platform's preset. */
 function createScreenProject(platform) {

@@ -1,12 +1,18 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-/** Returns the distinct characters, sorted, of every file that can supply text to a screen in Chinese. */
-export function collectChineseScreenCharacters(): string[] {
-  const text = ["locales/zh", "data"]
-    .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
+function readDirectoryText(directory: string): string {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
     .filter((entry) => /\.(json|ts)$/.test(entry.name))
     .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), "utf8"))
     .join("");
-  return [...new Set(text)].sort();
+}
+
+/**
+ * Returns the distinct characters, sorted, that a screen in Chinese can show. That includes Vietnamese, for names and
+ * dream wordings, and excludes the Latin spellings of cities, which are only searched.
+ */
+export function collectChineseScreenCharacters(): string[] {
+  const dataText = readDirectoryText("data").replace(/\p{Script=Latin}/gu, "");
+  return [...new Set(readDirectoryText("locales/zh") + readDirectoryText("locales/vi") + dataText)].sort();
 }

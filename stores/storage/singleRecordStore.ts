@@ -29,15 +29,23 @@ export function createSingleRecordStore<Value extends object>(
       setState({ value: records[0] ?? defaultValue, unreadableCount });
     }
 
+    async function applyChanges(changes: Partial<Value>): Promise<void> {
+      await waitUntilLoaded(getState);
+      await backUpUnreadableValue(format);
+      const value = { ...getState().value, ...changes };
+      await writeRecord(format, format.name, value);
+      setState({ value, unreadableCount: 0 });
+    }
+
+    let lastUpdate = Promise.resolve();
+
     return {
       ...createLoadState({ getState, setState, readStorage }),
       value: defaultValue,
-      update: async (changes) => {
-        await waitUntilLoaded(getState);
-        await backUpUnreadableValue(format);
-        const value = { ...getState().value, ...changes };
-        await writeRecord(format, format.name, value);
-        setState({ value, unreadableCount: 0 });
+      update: (changes) => {
+        // Updates run in sequence, so that each one merges into the result of the previous one.
+        lastUpdate = Promise.allSettled([lastUpdate]).then(() => applyChanges(changes));
+        return lastUpdate;
       },
     };
   });
