@@ -3,6 +3,9 @@ import { registerRootComponent } from "expo";
 import { AppRoot } from "@/AppRoot";
 import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
+import { useProfileStore } from "@/stores/profileStore";
+
+import { SAMPLE_PROFILES } from "./sampleProfiles";
 
 /** Starts the app with stand-ins for the native modules that Expo Go and the browser lack. */
 export function registerDevApp(platformServices: Pick<Services, "Pager">): void {
@@ -11,5 +14,8 @@ export function registerDevApp(platformServices: Pick<Services, "Pager">): void 
     randomSource: secureRandomSource,
     ...platformServices,
   };
+  if (process.env.EXPO_PUBLIC_SAMPLE_PROFILES === "1") {
+    for (const profile of SAMPLE_PROFILES) void useProfileStore.getState().save(profile);
+  }
   registerRootComponent(() => <AppRoot services={services} />);
 }
