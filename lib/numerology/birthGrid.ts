@@ -39,6 +39,7 @@ export type Arrow = (typeof ARROWS)[number];
 export interface BirthGrid {
   /** Occurrences in the date, indexed by digit. The grid has no cell for index 0. */
   digitCounts: number[];
+  presentDigits: Digit[];
   missingDigits: Digit[];
   /** Full arrows first. */
   arrows: Arrow[];
@@ -52,6 +53,7 @@ export function computeBirthGrid(birthDate: SolarDate): BirthGrid {
   const isMissing = (digit: Digit): boolean => digitCounts[digit] === 0;
   return {
     digitCounts,
+    presentDigits: DIGITS.filter(isPresent),
     missingDigits: DIGITS.filter(isMissing),
     arrows: ARROWS.filter(({ kind, digits }) => digits.every(kind === "full" ? isPresent : isMissing)),
   };

@@ -1,10 +1,10 @@
 import { assertSupportedDate, parseSolarDate } from "@/lib/calendar/solarDate";
 
-import { computeLifePath, computeRulingNumber, type LifePath, type RulingNumber } from "./dateNumbers";
-import { computeNameNumbers, type NameNumbers } from "./nameNumbers";
-import type { DigitOrMasterNumber, Reduction } from "./reduction";
+import { computeLifePath, computeRulingNumber, type RulingNumber } from "./dateNumbers";
+import { computeNameNumbers } from "./nameNumbers";
+import type { DigitOrMasterNumber } from "./reduction";
 
-export interface CoreNumbers {
+interface CoreNumbers {
   rulingNumber: RulingNumber;
   lifePath: DigitOrMasterNumber;
   /** Null when the name has no Latin letter. */
@@ -13,28 +13,22 @@ export interface CoreNumbers {
   soulUrge: DigitOrMasterNumber | null;
   /** Null when the name has no consonant. */
   personality: DigitOrMasterNumber | null;
-  /** The sums that lead to each number. */
-  working: NameNumbers & { rulingNumber: Reduction<RulingNumber>; lifePath: LifePath };
 }
 
 /**
+ * Returns only the values. The functions of `dateNumbers` and `nameNumbers` return each with its working.
  * @param birthDate The Gregorian date, `YYYY-MM-DD`.
  * @throws RangeError when `birthDate` is malformed or outside 1900–2100.
  */
 export function computeCoreNumbers(fullName: string, birthDate: string): CoreNumbers {
   assertSupportedDate(birthDate);
   const date = parseSolarDate(birthDate);
-  const working = {
-    rulingNumber: computeRulingNumber(date),
-    lifePath: computeLifePath(date),
-    ...computeNameNumbers(fullName),
-  };
+  const { expression, soulUrge, personality } = computeNameNumbers(fullName);
   return {
-    rulingNumber: working.rulingNumber.value,
-    lifePath: working.lifePath.value,
-    expression: working.expression?.value ?? null,
-    soulUrge: working.soulUrge?.value ?? null,
-    personality: working.personality?.value ?? null,
-    working,
+    rulingNumber: computeRulingNumber(date).value,
+    lifePath: computeLifePath(date).value,
+    expression: expression?.value ?? null,
+    soulUrge: soulUrge?.value ?? null,
+    personality: personality?.value ?? null,
   };
 }

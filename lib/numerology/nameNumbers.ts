@@ -1,9 +1,10 @@
-import { foldText } from "@/lib/text/folding";
+import { foldText, normalizeText } from "@/lib/text/folding";
 
 import { type DigitOrMasterNumber, MASTER_NUMBERS, type Reduction, reduceTerms } from "./reduction";
 
-export const NAME_NUMBER_IDS = ["expression", "soulUrge", "personality"] as const;
-export type NameNumberId = (typeof NAME_NUMBER_IDS)[number];
+export const MAX_FULL_NAME_LENGTH = 100;
+
+export type NameNumberId = "expression" | "soulUrge" | "personality";
 
 interface WordReduction extends Reduction {
   /** Uppercase A–Z. */
@@ -26,6 +27,11 @@ const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const VOWELS = new Set("AEIOU");
 /** Apostrophes (O'Brien, H'Hen) and invisible characters of pasted text. Any other non-letter ends a word. */
 const IGNORED_CHARACTERS = /['`‘’ʼ\u00ad\u200b-\u200d]/g;
+
+/** Extra white space and decomposed diacritics do not count toward the limit. */
+export function isFullNameTooLong(fullName: string): boolean {
+  return normalizeText(fullName).length > MAX_FULL_NAME_LENGTH;
+}
 
 /** Computes sứ mệnh from all letters, linh hồn from the vowels and nhân cách from the consonants. */
 export function computeNameNumbers(fullName: string): NameNumbers {

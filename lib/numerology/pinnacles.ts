@@ -10,6 +10,8 @@ const YEARS_BETWEEN_PEAKS = 9;
 const LATE_STOP_VALUES = [10, 11] as const;
 
 export interface Pinnacle extends Reduction<Digit | (typeof LATE_STOP_VALUES)[number]> {
+  /** The reductions whose values are `terms`. Empty for the third pinnacle, which adds the first two. */
+  fields: DateFieldReduction[];
   /** Completed years of age, not the lunar age. */
   age: number;
   calendarYear: number;
@@ -24,10 +26,10 @@ export interface Pinnacles {
 
 export function computePinnacles(birthDate: SolarDate): Pinnacles {
   const [day, month, year] = reduceDateFields(birthDate);
-  const first = reduceTerms([month.value, day.value]);
-  const second = reduceTerms([day.value, year.value]);
-  const third = reduceTerms([first.value, second.value], LATE_STOP_VALUES);
-  const fourth = reduceTerms([month.value, year.value], LATE_STOP_VALUES);
+  const first = { fields: [month, day], ...reduceTerms([month.value, day.value]) };
+  const second = { fields: [day, year], ...reduceTerms([day.value, year.value]) };
+  const third = { fields: [], ...reduceTerms([first.value, second.value], LATE_STOP_VALUES) };
+  const fourth = { fields: [month, year], ...reduceTerms([month.value, year.value], LATE_STOP_VALUES) };
 
   const firstPeakAge = computeFirstPeakAge(birthDate);
   const peaks = [first, second, third, fourth].map((reduction, index) => {

@@ -1,0 +1,44 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
+import { ScreenScrollView } from "@/components/ui/Screen";
+import { type DreamIndex, MAX_QUERY_LENGTH, searchDreams } from "@/lib/dreams/dreamSearch";
+
+import { DreamList } from "./DreamList";
+
+interface DreamResultsProps {
+  index: DreamIndex;
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+/** Memoized, so that a keystroke repeats no search before the debounced `query` changes. */
+export const DreamResults = memo(function DreamResults({ index, query, onChangeQuery }: DreamResultsProps): ReactNode {
+  const { t } = useTranslation("dreams");
+  if (query.length > MAX_QUERY_LENGTH) {
+    return (
+      <ScreenScrollView>
+        <Notice kind="error" message={t("queryTooLong", { maxLength: MAX_QUERY_LENGTH })} />
+      </ScreenScrollView>
+    );
+  }
+
+  const entries = searchDreams(index, query);
+  if (entries.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="cloudy-night-outline"
+          color="dreams"
+          title={t("noResults.title")}
+          message={t("noResults.message")}
+          action={{ label: t("noResults.action"), onPress: () => onChangeQuery("") }}
+        />
+      </ScreenScrollView>
+    );
+  }
+  // The key resets the scroll offset, so the best match is always in view.
+  return <DreamList key={query} sections={[{ title: t("resultCount", { resultCount: entries.length }), entries }]} />;
+});

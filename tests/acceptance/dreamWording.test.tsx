@@ -1,0 +1,17 @@
+import { screen } from "@testing-library/react-native";
+
+import { advanceTime, renderApp } from "@/tests/support/renderApp";
+import { pressElement, typeText } from "@/tests/support/userActions";
+
+test("check 12: the results for snake change wording from northern to southern", async () => {
+  await renderApp("/dreams", { language: "en" });
+  await typeText("What did you dream of?", "snake");
+  await advanceTime(1000);
+  expect(screen.getByText(/^Results: /)).toBeOnTheScreen();
+  expect(screen.getByText("rắn bò vào nhà")).toBeOnTheScreen();
+
+  await pressElement(screen.getByText("Southern"));
+
+  expect(screen.getByText("rắn bò vô nhà")).toBeOnTheScreen();
+  expect(screen.queryByText("rắn bò vào nhà")).not.toBeOnTheScreen();
+});

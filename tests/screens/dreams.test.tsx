@@ -1,0 +1,92 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+
+import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
+import { pressElement, typeText } from "@/tests/support/userActions";
+
+const SEARCH_LABEL = "Bạn mơ thấy gì?";
+const SEARCH_DEBOUNCE_MS = 200;
+
+async function submitQuery(query, label = SEARCH_LABEL) {
+  await typeText(label, query);
+  await advanceTime(SEARCH_DEBOUNCE_MS);
+}
+
+describe("browsing", () => {
+  test("lists entries under category headings when the query is empty", async () => {
+    await renderApp("/dreams");
+    const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);
+    expect(headings.slice(1, 4)).toEqual(["Rắn và trăn", "Rắn", "Bị rắn cắn"]);
+  });
+
+  test("narrows the list to the selected category", async () => {
+    await renderApp("/dreams");
+    await pressElement(screen.getByText("Ăn uống"));
+    expect(screen.getByText("Cơm rang")).toBeOnTheScreen();
+    expect(screen.queryByText("Bị rắn cắn")).not.toBeOnTheScreen();
+  });
+});
+
+describe("searching", () => {
+  test("searches only after the query stops changing", async () => {
+    await renderApp("/dreams");
+    await typeText(SEARCH_LABEL, "dam");
+    await advanceTime(SEARCH_DEBOUNCE_MS - 1);
+    await typeText(SEARCH_LABEL, "dam cuoi");
+    await advanceTime(SEARCH_DEBOUNCE_MS - 1);
+    expect(screen.queryByText("Đám cưới")).not.toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(screen.getByText("Đám cưới")).toBeOnTheScreen();
+  });
+
+  test("returns to the categories from the empty state", async () => {
+    const { t } = await renderApp("/dreams");
+    await submitQuery("zzzz");
+    await pressElement(screen.getByText(t("dreams:noResults.action")));
+    await advanceTime(SEARCH_DEBOUNCE_MS);
+    expect(screen.getByText("Tất cả")).toBeOnTheScreen();
+  });
+
+  test("rejects a query longer than 200 characters", async () => {
+    const { t } = await renderApp("/dreams");
+    await submitQuery("a".repeat(201));
+    expect(screen.getByText(t("dreams:queryTooLong", { maxLength: 200 }))).toBeOnTheScreen();
+  });
+
+  test("shows the Vietnamese wording beside the Chinese headword", async () => {
+    await renderApp("/dreams", { language: "zh" });
+    await submitQuery("梦见猪", "你梦见了什么？");
+    expect(screen.getByText("猪")).toBeOnTheScreen();
+    expect(screen.getByText("lợn")).toBeOnTheScreen();
+  });
+});
+
+describe("region", () => {
+  test("labels an entry whose wording is the same in both regions", async () => {
+    await renderApp("/dreams");
+    await submitQuery("cầu vồng");
+    expect(screen.getByText("Hai miền gọi như nhau")).toBeOnTheScreen();
+  });
+
+  test("shows the wording of the other region when that wording matched", async () => {
+    await renderApp("/dreams");
+    await submitQuery("cọp");
+    expect(screen.getByText("Miền Nam gọi là “cọp”")).toBeOnTheScreen();
+  });
+
+  test("persists across a restart", async () => {
+    await renderApp("/dreams");
+    await pressElement(screen.getByText("Miền Nam"));
+    await restartApp("/dreams");
+    expect(screen.getByText("Rắn bò vô nhà")).toBeOnTheScreen();
+  });
+
+  test("stays unchanged and shows an error when the write fails", async () => {
+    const { t } = await renderApp("/dreams");
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+    await pressElement(screen.getByText("Miền Nam"));
+    expect(screen.getByText(t("storage.writeFailed"))).toBeOnTheScreen();
+    expect(screen.getByText("Rắn bò vào nhà")).toBeOnTheScreen();
+  });
+});
