@@ -27,3 +27,8 @@ export const SAMPLE_PROFILES: Profile[] = SAMPLE_PEOPLE.map((person, index) => {
     updatedAt: createdAt,
   };
 });
+
+/** `SAMPLE_PROFILES` by storage key, for the browser tests and the screenshots. */
+export const SAMPLE_PROFILE_RECORDS = Object.fromEntries(
+  SAMPLE_PROFILES.map((profile) => [`profile:${profile.id}`, profile]),
+);

@@ -20,9 +20,12 @@ function rankCities(cities: City[], key: string): City[] {
     { keyList: "names", pattern: key },
   ] as const;
 
+  const candidates = cities.filter(
+    ({ keyLists: { names, aliases, areas } }) => names.includes(key) || aliases.includes(key) || areas.includes(key),
+  );
   const matches = new Set<City>();
   for (const { keyList, pattern } of rankedRules) {
-    for (const city of cities) {
+    for (const city of candidates) {
       if (city.keyLists[keyList].includes(pattern)) matches.add(city);
     }
   }
@@ -31,10 +34,13 @@ function rankCities(cities: City[], key: string): City[] {
 
 /** Reads `words` as a full city name followed by its region or country, and tries the longest name first. */
 function searchQualifiedName(cities: City[], words: string[]): City[] {
+  const candidates = cities.filter(
+    ({ keyLists: { names, aliases } }) => names.includes(words[0]) || aliases.includes(words[0]),
+  );
   for (let nameWordCount = Math.min(words.length - 1, MAX_NAME_WORD_COUNT); nameWordCount > 0; nameWordCount--) {
     const namePattern = KEY_DELIMITER + words.slice(0, nameWordCount).join("") + KEY_DELIMITER;
     const areaPattern = KEY_DELIMITER + words[nameWordCount];
-    const matches = cities.filter(
+    const matches = candidates.filter(
       ({ keyLists: { names, aliases, areas } }) =>
         areas.includes(areaPattern) && (names.includes(namePattern) || aliases.includes(namePattern)),
     );

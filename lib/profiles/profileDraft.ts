@@ -68,8 +68,12 @@ export function createDraft(fields: ProfileFields): ProfileDraft {
   };
 }
 
+export function getDraftZoneId(draft: ProfileDraft): string | null {
+  return draft.birthplace?.zoneId ?? null;
+}
+
 function resolveDraftDate(draft: ProfileDraft): BirthDateResolution {
-  return resolveBirthDateEntry(draft.dateEntry, draft.birthplace?.zoneId ?? null);
+  return resolveBirthDateEntry(draft.dateEntry, getDraftZoneId(draft));
 }
 
 function getKnownBirthTime(draft: ProfileDraft): string | null {

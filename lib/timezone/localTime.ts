@@ -4,7 +4,7 @@ import { assertSupportedDate } from "@/lib/calendar/solarDate";
 import { findRuleIndex, getZoneRules, type ZoneRule } from "./zoneRules";
 
 /** A local time is `ambiguous` when the clocks were set back over it and `nonexistent` when they skipped it. */
-export type LocalTimeKind = "unique" | "ambiguous" | "nonexistent";
+type LocalTimeKind = "unique" | "ambiguous" | "nonexistent";
 
 export interface LocalTimeResolution {
   kind: LocalTimeKind;

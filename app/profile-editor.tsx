@@ -1,0 +1,33 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProfileForm } from "@/components/profiles/editor/ProfileForm";
+import { ProfileLoadBoundary } from "@/components/profiles/ProfileLoadBoundary";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { useProfiles } from "@/hooks/useProfiles";
+
+export default function ProfileEditorRoute(): ReactNode {
+  const { t } = useTranslation(["profiles", "common"]);
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const profile = useProfiles().find((candidate) => candidate.id === id) ?? null;
+  const isNew = id === undefined;
+  return (
+    <Screen title={t(isNew ? "editor.createTitle" : "editor.editTitle")}>
+      {isNew || profile ? (
+        <ProfileForm key={id} profile={profile} />
+      ) : (
+        <ProfileLoadBoundary>
+          <EmptyState
+            icon="person-outline"
+            color="profiles"
+            title={t("editor.notFound.title")}
+            message={t("editor.notFound.message")}
+            action={{ label: t("common:actions.close"), onPress: router.back }}
+          />
+        </ProfileLoadBoundary>
+      )}
+    </Screen>
+  );
+}

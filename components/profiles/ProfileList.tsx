@@ -1,0 +1,59 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { ListSeparator } from "@/components/ui/ListRow";
+import { StorageNotice } from "@/components/ui/StorageNotice";
+import { Text } from "@/components/ui/Text";
+import { SearchField } from "@/components/ui/TextField";
+import { useContentPadding } from "@/hooks/useContentPadding";
+import { deleteProfile, type Profile, useProfileStore } from "@/stores/profileStore";
+
+import { openProfileEditor } from "./openProfileEditor";
+import { ProfileCard } from "./ProfileCard";
+import { NoMatchingProfile, useProfileSearch } from "./ProfileSearch";
+
+export function ProfileList(): ReactNode {
+  const { t } = useTranslation(["profiles", "common"]);
+  const profileState = useProfileStore();
+  const { isSearchable, matches, fieldProps } = useProfileSearch(profileState.items);
+  const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
+  return (
+    <>
+      <FlashList
+        data={matches}
+        keyExtractor={(profile) => profile.id}
+        renderItem={({ item }) => <ProfileCard profile={item} onDelete={setProfileToDelete} />}
+        ItemSeparatorComponent={ListSeparator}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <StorageNotice state={profileState} />
+            <Button variant="tinted" icon="add" label={t("add")} onPress={openProfileEditor} />
+            {isSearchable && <SearchField {...fieldProps} />}
+          </View>
+        }
+        ListEmptyComponent={NoMatchingProfile}
+        ListFooterComponent={
+          <Text variant="label" color="tertiary" className="pt-4 text-center">
+            {t("list.storedLocally")}
+          </Text>
+        }
+        contentContainerStyle={useContentPadding()}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {profileToDelete && (
+        <ConfirmSheet
+          title={t("delete.title")}
+          message={t("delete.message", { name: profileToDelete.name })}
+          confirmLabel={t("common:actions.delete")}
+          onConfirm={() => deleteProfile(profileToDelete.id)}
+          onClose={() => setProfileToDelete(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow, ListSeparator } from "@/components/ui/ListRow";
+import { SearchField } from "@/components/ui/TextField";
+import type { City } from "@/lib/cities/cities";
+import { searchCities } from "@/lib/cities/citySearch";
+
+import { useCityLabels } from "./useCityLabels";
+
+interface CitySheetProps {
+  onSelect: (city: City) => void;
+  onClose: () => void;
+}
+
+export function CitySheet({ onSelect, onClose }: CitySheetProps): ReactNode {
+  const { t } = useTranslation("profiles");
+  const { formatCityName, formatCityArea } = useCityLabels();
+  const listRef = useRef<FlashListRef<City>>(null);
+  const [query, setQuery] = useState("");
+  const cities = useMemo(() => searchCities(query), [query]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <BottomSheet fullHeight title={t("birthplace.label")} subtitle={t("birthplace.hint")} onClose={onClose}>
+      <SearchField autoFocus label={t("birthplace.search")} value={query} onChangeText={changeQuery} />
+      <FlashList
+        ref={listRef}
+        data={cities}
+        keyExtractor={(city) => city.id}
+        renderItem={({ item }) => (
+          <ListRow
+            title={formatCityName(item)}
+            subtitle={formatCityArea(item)}
+            leading={<Icon name="location-outline" color="profiles" />}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        ItemSeparatorComponent={ListSeparator}
+        ListEmptyComponent={
+          <EmptyState
+            icon="location-outline"
+            color="profiles"
+            title={t("birthplace.emptyTitle")}
+            message={t("birthplace.emptyMessage")}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </BottomSheet>
+  );
+}

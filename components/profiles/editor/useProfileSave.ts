@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import type { ProfileFields } from "@/lib/profiles/profileFields";
+import { useServices } from "@/providers/ServicesContext";
+import { type Profile, saveProfile, selectProfile } from "@/stores/profileStore";
+
+interface ProfileSave {
+  saveFields: (fields: ProfileFields) => Promise<void>;
+  isSaving: boolean;
+  isSaved: boolean;
+  hasFailed: boolean;
+}
+
+/** Saves over `storedProfile`, or creates and selects a profile when it is null, and then closes the editor. */
+export function useProfileSave(storedProfile: Profile | null): ProfileSave {
+  const { clock, randomSource } = useServices();
+  // One id per editor, so that a repeated save cannot create a second profile.
+  const [id] = useState(() => storedProfile?.id ?? randomSource.createUuid());
+  const [isSaved, setIsSaved] = useState(false);
+
+  const { run, isRunning, hasFailed } = useAsyncAction(async (fields: ProfileFields) => {
+    const updatedAt = new Date(clock.getNowMillis()).toISOString();
+    await saveProfile({ ...fields, id, createdAt: storedProfile?.createdAt ?? updatedAt, updatedAt });
+    if (storedProfile === null) selectProfile(id);
+    setIsSaved(true);
+  });
+
+  // Navigation waits for the render that turns off the editor's `UnsavedChangesGuard`.
+  useEffect(() => {
+    if (isSaved) router.back();
+  }, [isSaved]);
+
+  return { saveFields: run, isSaving: isRunning, isSaved, hasFailed };
+}

@@ -1,0 +1,43 @@
+import { findHistoricalLunarDate, listSolarDateOptions } from "./historicalCalendar";
+
+const TET_1968 = { year: 1968, month: 1, day: 1, leap: false };
+
+describe("listSolarDateOptions", () => {
+  test("lists the South's Tết of 1968 before the current calendar's", () => {
+    expect(listSolarDateOptions(TET_1968, "Asia/Ho_Chi_Minh")).toEqual([
+      { calendarVersion: "historical", date: "1968-01-30" },
+      { calendarVersion: "current", date: "1968-01-29" },
+    ]);
+  });
+
+  test.each([
+    [1965, "Asia/Hanoi", ["1965-02-02", "1965-02-01"]],
+    [1965, null, ["1965-02-02", "1965-02-01"]],
+    [1966, "Asia/Hanoi", ["1966-01-21"]],
+    [1968, "Asia/Hanoi", ["1968-01-29"]],
+    [1969, "Asia/Ho_Chi_Minh", ["1969-02-17", "1969-02-16"]],
+    [1985, "Asia/Ho_Chi_Minh", ["1985-01-21"]],
+  ])("converts Tết %i in %s to %j", (year, zoneId, expectedDates) => {
+    expect(listSolarDateOptions({ ...TET_1968, year }, zoneId).map((option) => option.date)).toEqual(expectedDates);
+  });
+
+  test("accepts a day that exists only in the calendar then in use", () => {
+    expect(listSolarDateOptions({ year: 1967, month: 12, day: 30, leap: false }, "Asia/Ho_Chi_Minh")).toEqual([
+      { calendarVersion: "historical", date: "1968-01-29" },
+    ]);
+  });
+});
+
+describe("findHistoricalLunarDate", () => {
+  test("returns the lunar date of the calendar then in use when it differs", () => {
+    expect(findHistoricalLunarDate("1968-01-30", "Asia/Ho_Chi_Minh")).toEqual(TET_1968);
+  });
+
+  test("returns null when the calendars agree", () => {
+    expect(findHistoricalLunarDate("1970-06-15", "Asia/Ho_Chi_Minh")).toBeNull();
+  });
+
+  test("returns null where the current calendar was already in use", () => {
+    expect(findHistoricalLunarDate("1968-01-30", "Asia/Hanoi")).toBeNull();
+  });
+});

@@ -1,0 +1,343 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildProfile, SAIGON, SAN_JOSE } from "@/tests/support/profiles";
+import { advanceTime, renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
+import {
+  enterTime,
+  openField,
+  pressButton,
+  pressElement,
+  selectOption,
+  setSwitch,
+  typeText,
+} from "@/tests/support/userActions";
+
+const AMBIGUOUS_BIRTH = { ...SAN_JOSE, birthDate: "2021-11-07", birthTime: "01:30" };
+const CACHE_KEY = "chartCache:id-Minh:bazi";
+
+async function openNewProfile() {
+  await renderApp("/profiles");
+  await pressButton("Tạo hồ sơ");
+}
+
+async function openStoredProfile(overrides) {
+  await seedRecord("profile:id-Minh", buildProfile(overrides));
+  await renderApp("/profiles");
+  await pressButton("Sửa hồ sơ Minh");
+}
+
+async function typeBirthDate(dayMonthYear) {
+  const [day, month, year] = dayMonthYear.split("/");
+  await typeText("Ngày", day);
+  await typeText("Tháng", month);
+  await typeText("Năm", year);
+}
+
+async function searchCity(query) {
+  await openField("Nơi sinh");
+  await typeText("Tìm thành phố, tỉnh hoặc nước", query);
+}
+
+async function chooseCity(cityName) {
+  await searchCity(cityName);
+  await pressElement(screen.getByText(cityName));
+}
+
+async function fillNewProfile() {
+  await openNewProfile();
+  await typeText("Tên", " Lan ");
+  await selectOption("Giới tính", "female");
+  await chooseCity("TP. Hồ Chí Minh");
+  await typeBirthDate("15/6/1970");
+  await enterTime("Giờ sinh", "10:05");
+}
+
+async function readStoredProfiles() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("profile:"));
+  return (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json).data);
+}
+
+describe("saving", () => {
+  test("stores the entered fields of a new profile", async () => {
+    await fillNewProfile();
+
+    await pressButton("Lưu");
+
+    expect(await readStoredProfiles()).toMatchObject([
+      { name: "Lan", gender: "female", birthDate: "1970-06-15", birthTime: "10:05", timeUnknown: false, ...SAIGON },
+    ]);
+  });
+
+  test("lists a new profile after a restart", async () => {
+    await fillNewProfile();
+    await pressButton("Lưu");
+
+    await restartApp("/profiles");
+
+    expect(screen.getByText("Lan")).toBeOnTheScreen();
+  });
+
+  test("stores one profile on a double tap", async () => {
+    await fillNewProfile();
+    const saveButton = screen.getByText("Lưu");
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime();
+
+    expect(await readStoredProfiles()).toHaveLength(1);
+  });
+
+  test("returns to the list, which shows the change", async () => {
+    await openStoredProfile();
+    await typeText("Tên", "Minh Quân");
+
+    await pressButton("Lưu");
+
+    expect(screen).toHavePathname("/profiles");
+    expect(screen.getByText("Minh Quân")).toBeOnTheScreen();
+  });
+
+  test("keeps createdAt and sets updatedAt", async () => {
+    await openStoredProfile({ createdAt: "2026-03-01T00:00:00.000Z" });
+
+    await pressButton("Lưu");
+
+    expect(await readStoredProfiles()).toMatchObject([
+      { createdAt: "2026-03-01T00:00:00.000Z", updatedAt: expect.stringContaining("2027-01-07") },
+    ]);
+  });
+
+  test("keeps the form and shows an error when the write fails", async () => {
+    await openStoredProfile();
+    await typeText("Tên", "Minh Quân");
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+
+    await pressButton("Lưu");
+
+    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Tên")).toHaveDisplayValue("Minh Quân");
+  });
+
+  test("removes cached charts when the birth time changes", async () => {
+    await seedRecord(CACHE_KEY, {});
+    await openStoredProfile();
+    await enterTime("Giờ sinh", "18:30");
+
+    await pressButton("Lưu");
+
+    expect(await AsyncStorage.getAllKeys()).not.toContain(CACHE_KEY);
+  });
+
+  test("keeps cached charts when only the name changes", async () => {
+    await seedRecord(CACHE_KEY, {});
+    await openStoredProfile();
+    await typeText("Tên", "Minh Quân");
+
+    await pressButton("Lưu");
+
+    expect(await AsyncStorage.getAllKeys()).toContain(CACHE_KEY);
+  });
+
+  test("stores no birthTime when the time is unknown", async () => {
+    await openStoredProfile();
+    await setSwitch("Không rõ giờ sinh", true);
+
+    await pressButton("Lưu");
+
+    expect(await readStoredProfiles()).toMatchObject([{ birthTime: null, timeUnknown: true }]);
+  });
+});
+
+describe("validation", () => {
+  test("names every missing field on an attempt to save", async () => {
+    await openNewProfile();
+
+    await pressButton("Lưu");
+
+    for (const error of [
+      /^Hãy nhập tên/,
+      /^Hãy chọn giới tính/,
+      /^Hãy chọn nơi sinh/,
+      /^Hãy nhập ngày/,
+      /^Hãy chọn giờ sinh/,
+    ]) {
+      expect(screen.getByText(error)).toBeOnTheScreen();
+    }
+  });
+
+  test("shows no error in an untouched form", async () => {
+    await openNewProfile();
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
+  test.each([
+    ["Tên", "a".repeat(41), "Tên dài tối đa 40 ký tự."],
+    ["Năm", "1899", "Ngày sinh phải trong khoảng năm 1900–2100."],
+  ])("reports the limit of the field %s while typing", async (label, text, expectedError) => {
+    await openStoredProfile();
+
+    await typeText(label, text);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  });
+
+  test("suggests what to try when no city matches", async () => {
+    await openNewProfile();
+
+    await searchCity("zzzz");
+
+    expect(screen.getByText(/^Hãy thử tên tỉnh/)).toBeOnTheScreen();
+  });
+
+  test("shows the coordinates of a birthplace that is not in the city table", async () => {
+    await openStoredProfile({ placeId: "removed-city" });
+
+    expect(screen.getByText("21.0245, 105.8412")).toBeOnTheScreen();
+  });
+
+  test("reports an unknown id parameter", async () => {
+    await renderApp("/profile-editor?id=unknown");
+
+    expect(screen.getByText("Không tìm thấy hồ sơ")).toBeOnTheScreen();
+  });
+});
+
+describe("the birth date", () => {
+  test("shows the lunar date of a solar entry", async () => {
+    await openNewProfile();
+
+    await typeBirthDate("10/2/2024");
+
+    expect(screen.getByText("Âm lịch: 1/1 năm Giáp Thìn")).toBeOnTheScreen();
+  });
+
+  test("shows the solar date of an entry in a leap month", async () => {
+    await openNewProfile();
+    await pressButton("Âm lịch", "radio");
+    await typeBirthDate("1/4/2020");
+
+    await setSwitch("Tháng nhuận", true);
+
+    expect(screen.getByText("Dương lịch: Thứ Bảy, 23/5/2020")).toBeOnTheScreen();
+  });
+
+  test("does not ask about a leap month where the month is not repeated", async () => {
+    await openNewProfile();
+    await pressButton("Âm lịch", "radio");
+
+    await typeBirthDate("1/5/2020");
+
+    expect(screen.queryByLabelText("Tháng nhuận")).toBeNull();
+  });
+
+  test("shows both lunar dates where the calendar then in use differs", async () => {
+    await openStoredProfile({ ...SAIGON, birthDate: "1968-01-29" });
+
+    expect(screen.getByText(/30\/12 năm Đinh Mùi.*1\/1 năm Mậu Thân/)).toBeOnTheScreen();
+  });
+
+  describe("for lunar 1/1/1968 in Saigon", () => {
+    beforeEach(async () => {
+      await openStoredProfile(SAIGON);
+      await pressButton("Âm lịch", "radio");
+      await typeBirthDate("1/1/1968");
+    });
+
+    test("preselects 30 January", () => {
+      expect(screen.getByRole("radio", { name: /30\/1\/1968/ })).toBeChecked();
+    });
+
+    test("stores 29 January when the user chooses it", async () => {
+      await pressButton(/29\/1\/1968/, "radio");
+      await pressButton("Lưu");
+
+      expect(await readStoredProfiles()).toMatchObject([{ birthDate: "1968-01-29" }]);
+    });
+  });
+});
+
+describe("the UTC offset", () => {
+  test("follows a change of city", async () => {
+    await openStoredProfile({ ...SAIGON, birthDate: "1970-06-15" });
+
+    await chooseCity("Hà Nội");
+
+    expect(screen.getByText("UTC+7 (tự động)", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["an ambiguous", "2021-11-07", "01:30"],
+    ["a nonexistent", "2021-03-14", "02:30"],
+  ])("must be chosen before %s time is saved", async (_, birthDate, birthTime) => {
+    await openStoredProfile({ ...SAN_JOSE, birthDate });
+    await enterTime("Giờ sinh", birthTime);
+
+    await pressButton("Lưu");
+
+    expect(screen.getByText("Hãy chọn một trong hai múi giờ.")).toBeOnTheScreen();
+    expect(await readStoredProfiles()).not.toMatchObject([{ birthTime }]);
+  });
+
+  test.each([
+    ["an ambiguous time", AMBIGUOUS_BIRTH, "UTC-8", -480],
+    ["a Vietnamese birth in 1950", { birthDate: "1950-06-15" }, "UTC+7", 420],
+  ])("is stored as chosen for %s", async (_, birth, optionName, utcOffsetOverrideMinutes) => {
+    await openStoredProfile(birth);
+
+    await pressButton(optionName, "radio");
+    await pressButton("Lưu");
+
+    expect(await readStoredProfiles()).toMatchObject([{ utcOffsetOverrideMinutes }]);
+  });
+
+  test("can be overridden for a unique time", async () => {
+    await openStoredProfile();
+
+    await selectOption("Múi giờ lúc sinh", 480);
+    await pressButton("Lưu");
+
+    expect(await readStoredProfiles()).toMatchObject([{ utcOffsetOverrideMinutes: 480 }]);
+  });
+
+  test("loses its choice when the time changes", async () => {
+    await openStoredProfile({ ...AMBIGUOUS_BIRTH, utcOffsetOverrideMinutes: -480 });
+
+    await enterTime("Giờ sinh", "01:45");
+
+    expect(screen.getByRole("radio", { name: "UTC-8" })).not.toBeChecked();
+  });
+});
+
+describe("leaving", () => {
+  test("does not ask when nothing has changed", async () => {
+    await openStoredProfile();
+
+    await pressButton("Quay lại");
+
+    expect(screen).toHavePathname("/profiles");
+  });
+
+  describe("with unsaved changes", () => {
+    beforeEach(async () => {
+      await openStoredProfile();
+      await typeText("Tên", "Minh Quân");
+      await pressButton("Quay lại");
+    });
+
+    test("keeps the form when the user cancels", async () => {
+      await pressButton("Hủy");
+
+      expect(screen.getByLabelText("Tên")).toHaveDisplayValue("Minh Quân");
+    });
+
+    test("returns to the unchanged list when the user discards them", async () => {
+      await pressButton("Bỏ thay đổi");
+
+      expect(screen).toHavePathname("/profiles");
+      expect(screen.getByText("Minh")).toBeOnTheScreen();
+    });
+  });
+});

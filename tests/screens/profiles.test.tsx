@@ -1,0 +1,181 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+
+import { version } from "@/package.json";
+import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
+import { buildProfile } from "@/tests/support/profiles";
+import { renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
+import { pressButton, typeText } from "@/tests/support/userActions";
+
+function seedProfile(overrides) {
+  const profile = buildProfile(overrides);
+  return seedRecord(`profile:${profile.id}`, profile);
+}
+
+function serializeFixture(dataOverrides) {
+  return JSON.stringify({ version: 1, data: { ...profileFixture.data, ...dataOverrides } });
+}
+
+describe("the profile list", () => {
+  test("loads a version 1 record", async () => {
+    await AsyncStorage.setItem(`profile:${profileFixture.data.id}`, JSON.stringify(profileFixture));
+
+    await renderApp("/profiles");
+
+    expect(screen.getByText("Nguyễn Thị Hồng")).toBeOnTheScreen();
+    expect(screen.getByText("8/9/1952 · Nữ · Nhâm Thìn")).toBeOnTheScreen();
+  });
+
+  test("names the previous lunar year for a birth before Tết", async () => {
+    await seedProfile({ birthDate: "1990-01-15" });
+
+    await renderApp("/profiles");
+
+    expect(screen.getByText("15/1/1990 · Nam · Kỷ Tỵ")).toBeOnTheScreen();
+  });
+
+  test("filters a long list by name", async () => {
+    for (const name of ["An", "Bình", "Chi", "Dũng", "Đức", "Giang", "Hà", "Khoa"]) await seedProfile({ name });
+    await renderApp("/profiles");
+
+    await typeText("Tìm theo tên", "duc");
+
+    expect(screen.getByLabelText(/^Sửa hồ sơ/)).toHaveAccessibleName("Sửa hồ sơ Đức");
+  });
+});
+
+describe("an unreadable record", () => {
+  test.each([
+    ["corrupt JSON", '{"version":1,"data":{"id"'],
+    ["a wrong shape", JSON.stringify({ version: 1, data: ["Lan"] })],
+    ["a newer version", JSON.stringify({ ...profileFixture, version: 2 })],
+    ["an unsupported birthDate", serializeFixture({ birthDate: "1899-12-31" })],
+    ["an unknown zoneId", serializeFixture({ zoneId: "Asia/Unknown" })],
+  ])("with %s is reported while the other profiles load", async (_, json) => {
+    await AsyncStorage.setItem("profile:unreadable", json);
+    await seedProfile();
+
+    await renderApp("/profiles");
+
+    expect(screen.getByText(/^Có 1 mục đã lưu không mở được/)).toBeOnTheScreen();
+    expect(screen.getByText("Minh")).toBeOnTheScreen();
+  });
+
+  test("stays on disk when another profile is saved", async () => {
+    await AsyncStorage.setItem("profile:unreadable", "{");
+    await seedProfile();
+    await renderApp("/profile-editor?id=id-Minh");
+
+    await pressButton("Lưu");
+
+    expect(await AsyncStorage.getItem("profile:unreadable")).toBe("{");
+  });
+});
+
+describe("a failed read", () => {
+  beforeEach(async () => {
+    await seedProfile();
+    await AsyncStorage.getAllKeys.withImplementation(
+      () => Promise.reject(new Error("database is locked")),
+      () => renderApp("/profiles"),
+    );
+  });
+
+  test("shows an error in place of the empty state", () => {
+    expect(screen.getByText(/^Chưa đọc được dữ liệu/)).toBeOnTheScreen();
+    expect(screen.queryByText("Chưa có hồ sơ")).toBeNull();
+  });
+
+  test("can be retried", async () => {
+    await pressButton("Thử lại");
+
+    expect(screen.getByText("Minh")).toBeOnTheScreen();
+  });
+});
+
+describe("deleting a profile", () => {
+  beforeEach(async () => {
+    await seedProfile({ name: "Lan" });
+    await seedProfile({ name: "Minh" });
+    await seedRecord("chartCache:id-Minh:bazi", {});
+    await renderApp("/profiles");
+    await pressButton("Xóa hồ sơ Minh");
+  });
+
+  test("removes only that profile and its cached charts from the storage", async () => {
+    await pressButton("Xóa");
+
+    expect(await AsyncStorage.getAllKeys()).toEqual(["profile:id-Lan"]);
+  });
+
+  test("removes its card", async () => {
+    await pressButton("Xóa");
+
+    expect(screen.queryByText("Minh")).toBeNull();
+  });
+
+  test("keeps the profile when the user cancels", async () => {
+    await pressButton("Hủy");
+
+    expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
+  });
+
+  test("keeps the profile and shows an error when the storage fails", async () => {
+    AsyncStorage.removeItem.mockRejectedValueOnce(new Error("database is locked"));
+
+    await pressButton("Xóa");
+
+    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
+    expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
+  });
+});
+
+describe("Settings", () => {
+  beforeEach(async () => {
+    await renderApp("/profiles");
+    await pressButton("Cài đặt");
+  });
+
+  test("applies a language at once", async () => {
+    await pressButton("English", "radio");
+
+    expect(screen.getByText("Settings")).toBeOnTheScreen();
+  });
+
+  test("keeps the language after a restart", async () => {
+    await pressButton("中文", "radio");
+
+    await restartApp("/settings");
+
+    expect(screen.getByText("设置")).toBeOnTheScreen();
+  });
+
+  test("reports a failed language change in the previous language", async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+
+    await pressButton("English", "radio");
+
+    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
+  });
+
+  test("shows the version of the package", () => {
+    expect(screen.getByText(version)).toBeOnTheScreen();
+  });
+
+  test("shows the disclaimer", () => {
+    expect(screen.getByText(/chỉ để tham khảo và giải trí/)).toBeOnTheScreen();
+  });
+
+  test("says on the privacy page that profiles do not move to a new phone", async () => {
+    await pressButton("Quyền riêng tư");
+
+    expect(screen.getByText("Không tự chuyển sang máy mới")).toBeOnTheScreen();
+  });
+
+  test("links the licence of the city data", async () => {
+    await pressButton("Nguồn dữ liệu và giấy phép");
+    await pressButton("Giấy phép CC BY 4.0");
+
+    expect(screen.getByText(/creativecommons\.org\/licenses\/by\/4\.0/)).toBeOnTheScreen();
+  });
+});
