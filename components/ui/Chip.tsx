@@ -18,7 +18,10 @@ interface ChipProps {
 
 export function Chip({ label, color = "neutral", icon, onPress, selected }: ChipProps): ReactNode {
   const chip = (
-    <View className="max-w-full flex-row items-center gap-1 rounded-full border px-3 py-1" style={getTintStyle(color)}>
+    <View
+      className="max-w-full flex-row items-center justify-center gap-1 rounded-full border px-3 py-1"
+      style={getTintStyle(color)}
+    >
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text variant="labelStrong" color={color} className="shrink">
         {label}
