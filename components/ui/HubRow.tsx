@@ -19,7 +19,7 @@ interface HubRowProps extends RowTextProps {
 export function HubRow({ title, subtitle, gradient, emblem, onPress, actions }: HubRowProps): ReactNode {
   return (
     <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card">
-      <Touchable onPress={() => onPress()} className="min-h-[70px] flex-1 flex-row">
+      <Touchable onPress={() => onPress()} className="min-h-[70px] flex-1 flex-row self-stretch">
         <LinearGradient colors={gradient} style={styles.emblemColumn}>
           {emblem}
         </LinearGradient>
