@@ -20,11 +20,14 @@ function ElementBar({ elementPoints }: { elementPoints: ElementPoints }): ReactN
           <View key={element} style={{ flex: elementPoints[element], backgroundColor: COLORS[element] }} />
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-1">
+      <View className="flex-row flex-wrap justify-around gap-x-2">
         {ELEMENTS.map((element) => (
-          <Text key={element} variant="labelStrong" color={element}>
-            {t(`elements.${element}`)} {elementPoints[element]}
-          </Text>
+          <View key={element} accessible className="items-center">
+            <Text variant="labelStrong" color={element}>
+              {t(`elements.${element}`)}
+            </Text>
+            <Text variant="figure">{elementPoints[element]}</Text>
+          </View>
         ))}
       </View>
     </View>

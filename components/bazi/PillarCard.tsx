@@ -35,7 +35,7 @@ export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }:
         </Text>
       </View>
       <StemBranchStack stem={stem} branch={branch} variant="heading" />
-      <Text variant="cell" color="tertiary">
+      <Text variant="cell" color="tertiary" className="text-center">
         {t(`common:elements.${getStemElement(stem)}`)} · {t(`common:elements.${getBranchElement(branch)}`)}
       </Text>
       <View className="my-2 grow items-center gap-0.5 self-stretch border-y border-hairline py-2">

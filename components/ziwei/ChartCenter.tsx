@@ -36,7 +36,7 @@ export function ChartCenter({ name, chart, density }: ChartCenterProps): ReactNo
     formatLunarDate(chart.lunarDate),
     timeText,
   ];
-  const factLines = Object.values(otherFacts).map(({ label, value }) => `${label} · ${value}`);
+  const factLines = Object.values(otherFacts).map(({ label, value }) => t("center.fact", { label, value }));
 
   return (
     <View className="mb-2 gap-0.5">

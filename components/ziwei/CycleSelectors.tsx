@@ -21,7 +21,7 @@ export function CycleSelectors({ chart, lunarYear, onChange }: CycleSelectorsPro
     { value: firstYear, label: t("cycles.beforeFirstDecade") },
     ...listDecadeCycles(chart).map((cycle) => ({
       value: cycle.startYear,
-      label: t("cycles.decadeOption", { ...cycle }),
+      label: t("cycles.ageRange", { ...cycle }),
     })),
   ];
   const decadeStartYear = findDecadeCycle(chart, lunarYear)?.startYear ?? firstYear;
@@ -31,8 +31,8 @@ export function CycleSelectors({ chart, lunarYear, onChange }: CycleSelectorsPro
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <View className="grow basis-56">
+    <View className="flex-row gap-2">
+      <View className="flex-[3]">
         <SelectField
           label={t("concepts.decadeCycle")}
           options={decadeOptions}
@@ -40,7 +40,7 @@ export function CycleSelectors({ chart, lunarYear, onChange }: CycleSelectorsPro
           onChange={selectDecade}
         />
       </View>
-      <View className="grow basis-24">
+      <View className="flex-[2]">
         <SelectField
           label={t("cycles.year")}
           options={createNumberOptions(firstYear, lastYear)}

@@ -53,16 +53,15 @@ export function PalaceCell({ palace, density, markers, isSelected, onPress }: Pa
       <Text variant="cellStrong" color={palace.id === "life" ? "lunar" : "primary"} className="text-center">
         {title}
       </Text>
-      <View className={`mx-1 my-0.5 h-px ${isSelected ? "bg-action" : "bg-hairline"}`} />
-      <View className="min-h-8">
+      <View className="my-0.5 min-h-8 justify-center bg-sheet">
         {palace.majorStars.map((star) => (
-          <CellStar key={star.id} star={star} className="text-center" />
+          <CellStar key={star.id} star={star} color={star.element} className="text-center" />
         ))}
       </View>
-      <StarColumns stars={columnStars} annualStars={isFull ? palace.annualStars : []} />
-      <View className="grow justify-end px-0.5 pt-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-0.5">
-          <Text variant="cell" color={lifeStage?.element ?? "tertiary"} className="grow">
+      <StarColumns stars={columnStars} annualStars={isFull ? palace.annualStars : []} hasElementColors={isFull} />
+      <View className="grow justify-end px-[3px] pt-0.5">
+        <View className="flex-row items-center gap-px">
+          <Text variant="cell" color={lifeStage?.element ?? "tertiary"} className="flex-1">
             {lifeStage
               ? t(`shortStars.${lifeStage.id}`)
               : t("cell.moreStars", { starCount: palace.otherStars.length - otherStars.length })}
@@ -71,7 +70,7 @@ export function PalaceCell({ palace, density, markers, isSelected, onPress }: Pa
             <Icon key={marker.id} name={marker.icon} size={10} color={marker.color} />
           ))}
         </View>
-        <View className="flex-row flex-wrap justify-between">
+        <View className="flex-row flex-wrap gap-x-0.5">
           <Text variant="cell" color="secondary">
             {isFull ? formatStemBranch(palace) : t(`common:branches.${BRANCH_IDS[palace.branch]}`)}
           </Text>

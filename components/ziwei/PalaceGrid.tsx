@@ -47,7 +47,7 @@ function VoidRow({ branches, voids }: { branches: number[] } & Pick<PalaceGridPr
 /** The traditional 4×4 layout: the branches run clockwise from Tỵ at the top left, around `children`. */
 export function PalaceGrid({ renderCell, voids, children }: PalaceGridProps): ReactNode {
   return (
-    <View className="-mx-3.5">
+    <View className="-mx-3">
       <CellRow branches={[BRANCH.snake, BRANCH.horse, BRANCH.goat, BRANCH.monkey]} renderCell={renderCell} />
       <VoidRow branches={[BRANCH.snake, BRANCH.horse, BRANCH.monkey]} voids={voids} />
       <View>

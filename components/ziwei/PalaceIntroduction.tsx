@@ -25,7 +25,7 @@ export function PalaceIntroduction({ palace, isActiveDecade }: PalaceIntroductio
         <TermEntry
           term={t("concepts.decadeCycle")}
           color="good"
-          detail={t("cycles.decadeOption", { ...palace.decade })}
+          detail={t("cycles.ageAndYearRange", { ...palace.decade })}
           meaning={t(`ziweiReadings:decades.${palace.id}`)}
         />
       )}

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChartBasis } from "@/components/charts/ChartBasis";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { Text } from "@/components/ui/Text";
 import { useChart } from "@/hooks/useChart";
@@ -11,7 +10,7 @@ import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import { computeAnnualCycle, findDecadeCycle, getCycleYearRange } from "@/lib/ziwei/cycles";
 import { listPalaces } from "@/lib/ziwei/palaceContents";
 import { getRelatedBranches } from "@/lib/ziwei/palaces";
-import { computeZiWeiChart, getCastMonth, listZiWeiConventions } from "@/lib/ziwei/ziWeiChart";
+import { computeZiWeiChart } from "@/lib/ziwei/ziWeiChart";
 import type { Profile } from "@/stores/profileStore";
 
 import { ChartBoard } from "./ChartBoard";
@@ -20,11 +19,12 @@ import { CycleSelectors } from "./CycleSelectors";
 import { PalaceIntroduction } from "./PalaceIntroduction";
 import { PalaceStarNotes } from "./PalaceStarNotes";
 import { RelatedPalaces } from "./RelatedPalaces";
+import { ZiWeiBasis } from "./ZiWeiBasis";
 
 /** The chart and reading of a profile whose birth time is known. It opens on the palace of the current decade. */
 export function ZiWeiReading({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation("ziwei");
-  const { formatLunarMonth, formatYearName } = useFormatters();
+  const { formatYearName } = useFormatters();
   const chart = useChart("ziwei", profile, computeZiWeiChart);
   const currentLunarYear = convertSolarToLunar(useCurrentTime().date).year;
   const { firstYear, lastYear } = getCycleYearRange(chart);
@@ -42,8 +42,6 @@ export function ZiWeiReading({ profile }: { profile: Profile }): ReactNode {
     opposite: [opposite],
     trine: trines,
   };
-  const month = formatLunarMonth(getCastMonth(chart.lunarDate));
-  const conventionNotes = listZiWeiConventions(chart).map((id) => t(`conventions.${id}`, { month }));
 
   function selectLunarYear(year: number): void {
     setLunarYear(year);
@@ -72,7 +70,7 @@ export function ZiWeiReading({ profile }: { profile: Profile }): ReactNode {
       <PalaceStarNotes palace={palace} oppositePalace={palaces[opposite]} transformations={chart.transformations} />
       <RelatedPalaces opposite={palaces[opposite]} trines={trines.map((branch) => palaces[branch])} />
       <ChartOverview chart={chart} />
-      <ChartBasis clock={chart.clock} recordedTime={profile.birthTime} notes={[t("school"), ...conventionNotes]} />
+      <ZiWeiBasis chart={chart} birthData={profile} />
       <Disclaimer />
     </>
   );

@@ -1,6 +1,6 @@
 import type { StemBranch } from "@/lib/calendar/stemBranch";
 
-export const PILLAR_IDS = ["year", "month", "day", "hour"] as const;
+const PILLAR_IDS = ["year", "month", "day", "hour"] as const;
 export type PillarId = (typeof PILLAR_IDS)[number];
 
 /** The stem of `day` is the day master. */

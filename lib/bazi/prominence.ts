@@ -4,7 +4,7 @@ import type { Pillars } from "./pillars";
 import { type ElementPoints, listWeightedStems } from "./strength";
 import { getTenGod, type TenGodId } from "./tenGods";
 
-export interface TenGodWeight {
+interface TenGodWeight {
   tenGod: TenGodId;
   points: number;
 }

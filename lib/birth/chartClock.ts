@@ -7,8 +7,8 @@ import { isVietnamZone } from "@/lib/timezone/vietnamZones";
 import type { BirthData } from "./birthData";
 
 /** The rules of the chart clock on which schools differ. */
-export const CLOCK_CONVENTIONS = ["vietnamTime", "birthplaceTime", "dstRemoved", "lateRatHour"] as const;
-export type ClockConvention = (typeof CLOCK_CONVENTIONS)[number];
+const CLOCK_CONVENTIONS = ["vietnamTime", "birthplaceTime", "dstRemoved", "lateRatHour"] as const;
+type ClockConvention = (typeof CLOCK_CONVENTIONS)[number];
 
 /** A birth as Zi Wei and BaZi read it. */
 export interface ChartClock {

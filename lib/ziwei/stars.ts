@@ -50,7 +50,7 @@ export const STAR_IDS = [
 export const TRANSFORMATION_IDS = ["hoaLoc", "hoaQuyen", "hoaKhoa", "hoaKy"] as const;
 
 /** From brightest to dimmest. */
-export const BRIGHTNESS_LEVELS = ["mieu", "vuong", "dac", "binh", "ham"] as const;
+const BRIGHTNESS_LEVELS = ["mieu", "vuong", "dac", "binh", "ham"] as const;
 
 export type MajorStarId = (typeof MAJOR_STAR_IDS)[number];
 export type StarId = (typeof STAR_IDS)[number];
