@@ -40,6 +40,20 @@ test.each([
   expect([ruleId, passages.map(describePassage)]).toEqual([expectedRuleId, expectedPassages]);
 });
 
+test.each([
+  [[7, 7, 7, 7, 7, 7], []],
+  [
+    [7, 9, 7, 7, 7, 7],
+    ["1 judgment", "13 judgment"],
+  ],
+  [
+    [9, 9, 9, 7, 7, 7],
+    ["1 line 1", "1 line 2", "1 line 3"],
+  ],
+])("returns the unselected passages of lines %j as context", (lines, expectedPassages) => {
+  expect(interpretCast(lines).contextPassages.map(describePassage)).toEqual(expectedPassages);
+});
+
 test("returns a changed hexagram that differs from the primary exactly at changingLineIndexes", () => {
   const arbitraryLines = fc.array(fc.constantFrom(6, 7, 8, 9), { minLength: 6, maxLength: 6 });
 

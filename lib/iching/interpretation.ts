@@ -24,6 +24,8 @@ export interface CastInterpretation {
   ruleId: RuleId;
   /** One or two passages; the first one leads. */
   passages: Passage[];
+  /** The judgments and changing lines that the rule did not select, in reading order. */
+  contextPassages: Passage[];
 }
 
 const SPECIAL_TEXT_IDS: Partial<Record<Hexagram["id"], SpecialTextId>> = {
@@ -37,12 +39,8 @@ export function findSpecialPassage(hexagram: Hexagram): Passage | null {
   return specialTextId ? { kind: "special", hexagram, specialTextId } : null;
 }
 
-export function getLinePassages(hexagram: Hexagram, lineIndexes: readonly number[]): Passage[] {
+function getLinePassages(hexagram: Hexagram, lineIndexes: readonly number[]): Passage[] {
   return lineIndexes.map((lineIndex) => ({ kind: "line", hexagram, lineIndex }));
-}
-
-function getJudgmentPassage(hexagram: Hexagram): Passage {
-  return { kind: "judgment", hexagram };
 }
 
 /**
@@ -56,22 +54,31 @@ export function interpretCast(lines: readonly LineValue[]): CastInterpretation {
   const changingLineIndexes = lineIndexes.filter((lineIndex) => isChangingLine(lines[lineIndex]));
   const stableLineIndexes = lineIndexes.filter((lineIndex) => !isChangingLine(lines[lineIndex]));
 
+  const primaryJudgment: Passage = { kind: "judgment", hexagram: primary };
+  const changedJudgment: Passage = { kind: "judgment", hexagram: changed };
+  const changingLinePassages = getLinePassages(primary, changingLineIndexes);
+  const stableLinePassages = getLinePassages(changed, stableLineIndexes);
+
   const passagesByRule: Record<RuleId, Passage[]> = {
-    none: [getJudgmentPassage(primary)],
-    one: getLinePassages(primary, changingLineIndexes),
-    two: getLinePassages(primary, changingLineIndexes).reverse(),
-    three: [getJudgmentPassage(primary), getJudgmentPassage(changed)],
-    four: getLinePassages(changed, stableLineIndexes),
-    five: getLinePassages(changed, stableLineIndexes),
-    six: [findSpecialPassage(primary) ?? getJudgmentPassage(changed)],
+    none: [primaryJudgment],
+    one: changingLinePassages,
+    two: [...changingLinePassages].reverse(),
+    three: [primaryJudgment, changedJudgment],
+    four: stableLinePassages,
+    five: stableLinePassages,
+    six: [findSpecialPassage(primary) ?? changedJudgment],
   };
   const ruleId = RULE_IDS[changingLineIndexes.length];
+  const passages = passagesByRule[ruleId];
+  const hasChanges = changingLineIndexes.length > 0;
+  const relatedPassages = hasChanges ? [primaryJudgment, ...changingLinePassages, changedJudgment] : [];
 
   return {
     primary,
-    changed: ruleId === "none" ? null : changed,
+    changed: hasChanges ? changed : null,
     changingLineIndexes,
     ruleId,
-    passages: passagesByRule[ruleId],
+    passages,
+    contextPassages: relatedPassages.filter((passage) => !passages.includes(passage)),
   };
 }

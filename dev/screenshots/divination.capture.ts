@@ -1,0 +1,52 @@
+import type { Page } from "@playwright/test";
+
+import castRecord from "@/tests/fixtures/storage/ichingReading.v1.json";
+import spreadRecord from "@/tests/fixtures/storage/tarotReading.v1.json";
+
+import { captureScreen } from "./captureScreen";
+
+const cast = castRecord.data;
+const spread = spreadRecord.data;
+const records = { [`reading:${cast.id}`]: cast, [`reading:${spread.id}`]: spread };
+
+function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole("button", { name }).first().click();
+}
+
+captureScreen("iching-question", { url: "/iching" });
+captureScreen("iching-cast", { url: "/iching", prepareScreen: (page, t) => clickButton(page, t("iching:cast")) });
+captureScreen("iching-save", {
+  url: "/iching",
+  prepareScreen: async (page, t) => {
+    await clickButton(page, t("iching:cast"));
+    await clickButton(page, t("actions.save"));
+  },
+});
+captureScreen("iching-list", { url: "/iching/hexagrams" });
+captureScreen("iching-hexagram", { url: "/iching/hexagrams/61" });
+captureScreen("iching-not-found", { url: "/iching/hexagrams/65" });
+
+captureScreen("tarot-question", { url: "/tarot" });
+captureScreen("tarot-dealt", { url: "/tarot", prepareScreen: (page, t) => clickButton(page, t("tarot:shuffle")) });
+captureScreen("tarot-revealed", {
+  url: "/tarot",
+  prepareScreen: async (page, t) => {
+    await clickButton(page, t("tarot:shuffle"));
+    await clickButton(page, t("tarot:revealAll"));
+  },
+});
+captureScreen("tarot-card", {
+  url: `/history/${spread.id}`,
+  records,
+  prepareScreen: (page, t) => clickButton(page, t("tarot:cards.sun.name")),
+});
+
+captureScreen("history-empty", { url: "/history" });
+captureScreen("history-list", { url: "/history", records });
+captureScreen("history-cast", { url: `/history/${cast.id}`, records });
+captureScreen("history-not-found", { url: "/history/unknown" });
+captureScreen("history-delete", {
+  url: `/history/${spread.id}`,
+  records,
+  prepareScreen: (page, t) => clickButton(page, t("history:delete.action")),
+});
