@@ -1,15 +1,21 @@
-import { registerRootComponent } from "expo";
+import { registerRootComponent, requireNativeModule } from "expo";
 
+import { PromotionAdSlot } from "@/components/ads/PromotionAdSlot";
 import { deviceClock } from "@/services/deviceClock";
 import { NativePager } from "@/services/NativePager";
+import { deviceNetworkMonitor } from "@/services/networkMonitor";
 import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
+import { createStoreBilling } from "@/services/storeBilling";
 
 import { AppRoot } from "./AppRoot";
 
 const services: Services = {
   clock: deviceClock,
   randomSource: secureRandomSource,
+  networkMonitor: deviceNetworkMonitor,
+  billing: createStoreBilling(requireNativeModule("StoreBilling")),
+  AdSlot: PromotionAdSlot,
   Pager: NativePager,
 };
 

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { ExplanationHost } from "@/components/root/ExplanationHost";
 import { COLORS } from "@/constants/colors";
+import { useEntitlementRefresh } from "@/hooks/useEntitlementRefresh";
+import { useNetworkMonitor } from "@/hooks/useNetworkMonitor";
 import { useStartup } from "@/hooks/useStartup";
 import { LanguageProvider } from "@/providers/LanguageProvider";
 
@@ -17,6 +19,8 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 
 export default function RootLayout(): ReactNode {
   const isReady = useStartup();
+  useNetworkMonitor();
+  useEntitlementRefresh();
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>

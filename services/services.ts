@@ -1,4 +1,7 @@
+import type { AdSlot } from "./adSlot";
+import type { Billing } from "./billing";
 import type { Clock } from "./clock";
+import type { NetworkMonitor } from "./networkMonitor";
 import type { PagerComponent } from "./pager";
 import type { RandomSource } from "./randomSource";
 
@@ -6,5 +9,8 @@ import type { RandomSource } from "./randomSource";
 export interface Services {
   clock: Clock;
   randomSource: RandomSource;
+  networkMonitor: NetworkMonitor;
+  billing: Billing;
+  AdSlot: AdSlot;
   Pager: PagerComponent;
 }

@@ -1,14 +1,21 @@
 import { randomUUID } from "node:crypto";
 
+import { PlaceholderAdSlot } from "@/dev/fakes/FakeAdSlot";
+import { createFakeNetworkMonitor } from "@/dev/fakes/fakeNetworkMonitor";
+import { createFakeStoreModule } from "@/dev/fakes/fakeStoreModule";
 import { NativePager } from "@/services/NativePager";
+import { createStoreBilling } from "@/services/storeBilling";
 
 import { createSeededRandomBytes } from "./randomBytes";
 
-/** The default `Services` of a screen test: Jest's fake clock in UTC+7, and seeded randomness. */
+/** The default `Services` of a screen test: Jest's fake clock in UTC+7, seeded randomness and no network. */
 export function createTestServices() {
   return {
     clock: { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => 420 },
     randomSource: { getRandomBytes: createSeededRandomBytes(1), createUuid: randomUUID },
+    networkMonitor: createFakeNetworkMonitor({ isOnline: false }),
+    billing: createStoreBilling(createFakeStoreModule()),
+    AdSlot: PlaceholderAdSlot,
     Pager: NativePager,
   };
 }
