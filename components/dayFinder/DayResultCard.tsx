@@ -37,6 +37,9 @@ export function DayResultCard({ day, activity }: { day: DayAlmanac; activity: Ac
         <Chip label={t(`almanac:ratings.${day.rating}`)} color={day.rating} />
         {reasons.isDeityAuspicious && <Chip label={t("almanac:auspicious")} color="lunar" />}
         {reasons.officer && <Chip label={formatOfficer(reasons.officer)} color="good" />}
+        {day.festivals.map((festivalId) => (
+          <Chip key={festivalId} label={t(`almanac:festivals.${festivalId}`)} color="action" icon="sparkles" />
+        ))}
         {day.tabooDays.map((tabooDayId) => (
           <Chip
             key={tabooDayId}

@@ -8,6 +8,7 @@ import { DateField } from "@/components/ui/DateField";
 import { SelectField } from "@/components/ui/SelectField";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import { ACTIVITIES } from "@/lib/almanac/activities";
 import { MAX_RANGE_DAYS } from "@/lib/almanac/dayFinder";
 import { MAX_YEAR, MIN_YEAR } from "@/lib/calendar/solarDate";
@@ -36,6 +37,9 @@ const PROFILE_FIELDS = [
 
 export function SearchForm({ search: { criteria, updateCriteria, rangeError } }: { search: DaySearch }): ReactNode {
   const { t } = useTranslation(["dayFinder", "almanac"]);
+  const isNarrow = useNarrowLayout();
+  const rowClasses = isNarrow ? "gap-3" : "flex-row gap-2";
+  const fieldClasses = isNarrow ? "w-full" : "flex-1";
   const isWedding = criteria.activity === "wedding";
   const error = rangeError && RANGE_ERRORS[rangeError];
   const activityOptions = ACTIVITIES.map((activity) => ({
@@ -46,13 +50,14 @@ export function SearchForm({ search: { criteria, updateCriteria, rangeError } }:
     <Card className="gap-3">
       <SelectField
         label={t("activity")}
+        hint={criteria.activity === "medical" ? t("almanac:medicalCaveat") : undefined}
         options={activityOptions}
         value={criteria.activity}
         onChange={(activity) => updateCriteria({ activity })}
       />
-      <View className="flex-row gap-2">
+      <View className={rowClasses}>
         {(["startDate", "endDate"] as const).map((field) => (
-          <View key={field} className="flex-1">
+          <View key={field} className={fieldClasses}>
             <DateField
               label={t(field)}
               value={criteria[field]}
@@ -63,9 +68,9 @@ export function SearchForm({ search: { criteria, updateCriteria, rangeError } }:
         ))}
       </View>
       <View className="gap-1">
-        <View className="flex-row gap-2">
+        <View className={rowClasses}>
           {PROFILE_FIELDS.map(({ field, otherField, labelKey, weddingLabelKey }) => (
-            <View key={field} className="flex-1">
+            <View key={field} className={fieldClasses}>
               <ProfileField
                 label={t(isWedding ? weddingLabelKey : labelKey)}
                 profileId={criteria[field]}

@@ -17,7 +17,7 @@ function VerdictCard({ search: { criteria, days, birthLunarYears } }: { search: 
   const { formatDate, formatYearName } = useFormatters();
   return (
     <Card className="gap-3">
-      <Text role="heading" aria-live="polite" variant="heading">
+      <Text role="heading" aria-live="polite" variant="figure">
         {t("verdict", { dayCount: days.length })}
       </Text>
       <ChipGroup>

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import { abbreviateActivities, type ActivityList } from "@/lib/almanac/activities";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { capitalizeFirstLetter } from "@/lib/text/capitalize";
@@ -38,6 +39,11 @@ function ActivityCard({ kind, activities, isHalfWidth }: ActivityCardProps): Rea
         </Text>
       </View>
       <Text color="secondary">{names.length > 0 ? capitalizeFirstLetter(formatList(names)) : t("noActivities")}</Text>
+      {kind === "avoids" && activities.includes("medical") && (
+        <Text variant="label" color="tertiary">
+          {t("medicalCaveat")}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -45,7 +51,8 @@ function ActivityCard({ kind, activities, isHalfWidth }: ActivityCardProps): Rea
 export function ActivityCards({ almanac }: { almanac: DayAlmanac }): ReactNode {
   const favours = abbreviateActivities(almanac.favours);
   const avoids = abbreviateActivities(almanac.avoids);
-  const isHalfWidth = Math.max(favours.length, avoids.length) <= MAX_HALF_WIDTH_ACTIVITY_COUNT;
+  const isNarrow = useNarrowLayout();
+  const isHalfWidth = !isNarrow && Math.max(favours.length, avoids.length) <= MAX_HALF_WIDTH_ACTIVITY_COUNT;
   return (
     <View className={`gap-2 ${isHalfWidth ? "flex-row" : "flex-col"}`}>
       <ActivityCard kind="favours" activities={favours} isHalfWidth={isHalfWidth} />

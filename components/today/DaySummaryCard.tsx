@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { DEITIES } from "@/lib/almanac/deities";
 import { OFFICERS } from "@/lib/almanac/officers";
@@ -37,13 +38,14 @@ function LunarDateColumn({ almanac }: { almanac: DayAlmanac }): ReactNode {
   const { formatSolarTerm } = useAlmanacNames();
   const { explainSolarTerm } = useAlmanacExplanations();
   const { lunarMonth, lunarDay, leap, solarTerm, currentSolarTerm } = almanac;
+  const isNarrow = useNarrowLayout();
   const isDateInWords = useLanguage() === "zh" || leap;
   return (
     <View className="flex-1 items-start pt-2">
       <Text variant="label" color="tertiary">
         {t("common:calendars.lunar")}
       </Text>
-      <Text variant={isDateInWords ? "figure" : "figureLarge"} color="lunar">
+      <Text variant={isNarrow || isDateInWords ? "figure" : "figureLarge"} color="lunar">
         {formatLunarDayMonth({ month: lunarMonth, day: lunarDay, leap })}
       </Text>
       <Touchable onPress={() => explainSolarTerm(currentSolarTerm)} className="-my-3 min-h-11 min-w-11 max-w-full py-3">

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { COLORS, getTintStyle } from "@/constants/colors";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { type AlmanacHour, findCurrentHour } from "@/lib/almanac/hours";
 import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
@@ -16,9 +17,6 @@ import { createRange } from "@/lib/math/range";
 
 import { useAlmanacExplanations } from "./useAlmanacExplanations";
 import { useAlmanacNames } from "./useAlmanacNames";
-
-/** The window width, at the default text size, that six columns need. */
-const SIX_COLUMN_MIN_WIDTH = 350;
 
 interface HourCellProps {
   hour: AlmanacHour;
@@ -65,8 +63,7 @@ export function HourGrid({ almanac }: { almanac: DayAlmanac }): ReactNode {
   const currentHour = findCurrentHour(currentTime.date, currentTime.hour);
   const hasCurrentHour = almanac.date === currentHour.date;
 
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= SIX_COLUMN_MIN_WIDTH ? 6 : 4;
+  const columnCount = useNarrowLayout() ? 4 : 6;
   const rows = createRange(0, almanac.hours.length / columnCount - 1).map((rowIndex) =>
     almanac.hours.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

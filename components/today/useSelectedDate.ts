@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useState } from "react";
 
 /** As a `date` parameter or a selection: the current date, which advances at midnight. */
@@ -9,6 +9,7 @@ const TODAY = "today";
  * The selection is React state because `WindowedPager` needs it in the same render as a swipe.
  */
 export function useSelectedDate(currentDate: string): { date: string; selectDate: (date: string) => void } {
+  const navigation = useNavigation<{ setParams: (params: { date: undefined }) => void }>();
   const dateParameter = useLocalSearchParams<{ date?: string | string[] }>().date?.toString().trim();
   const [selection, setSelection] = useState(dateParameter || TODAY);
   const [previousDateParameter, setPreviousDateParameter] = useState(dateParameter);
@@ -21,7 +22,7 @@ export function useSelectedDate(currentDate: string): { date: string; selectDate
   function selectDate(date: string): void {
     setSelection(date === currentDate ? TODAY : date);
     // Clearing the parameter lets the same link take effect again.
-    if (dateParameter) router.setParams({ date: undefined });
+    if (dateParameter) navigation.setParams({ date: undefined });
   }
 
   return { date: selection === TODAY ? currentDate : selection, selectDate };

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
+
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -13,13 +15,14 @@ interface TitleButtonProps {
 
 /** A screen title that opens a picker. */
 export function TitleButton({ title, label, onPress }: TitleButtonProps): ReactNode {
+  const isNarrow = useNarrowLayout();
   return (
     <Touchable
       aria-label={`${label}: ${title}`}
       onPress={() => onPress()}
       className="min-h-11 max-w-full flex-row items-center gap-1.5 pr-1"
     >
-      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+      <Text variant={isNarrow ? "bodyStrong" : "figure"} className="shrink">
         {title}
       </Text>
       <Icon name="chevron-down" size={16} />

@@ -53,8 +53,8 @@ export function WindowedPager({
 
   function handleSlotSelected(slot: number): void {
     setVisibleSlot(slot);
-    // Android also reports the initial slot, and both platforms report a jump.
-    if (slot !== visibleSlot && slot !== recentringSlot) onPageChange(getSlotPageIndex(slot));
+    // The pager reports a jump in the same way as a swipe.
+    if (slot !== recentringSlot) onPageChange(getSlotPageIndex(slot));
   }
 
   function renderSlotContent(slot: number): ReactNode {
