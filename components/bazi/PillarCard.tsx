@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import { getHiddenStems } from "@/lib/bazi/hiddenStems";
 import { getLifeStage } from "@/lib/bazi/lifeStage";
 import type { Pillar } from "@/lib/bazi/pillars";
@@ -19,9 +20,13 @@ interface PillarCardProps {
   onPress: () => void;
 }
 
+const NARROW_VARIANTS = { regular: "cell", strong: "cellStrong" } as const;
+const WIDE_VARIANTS = { regular: "label", strong: "labelStrong" } as const;
+
 /** From the top: the ten god, the stem and branch with their elements, the hidden stems and the life stage. */
 export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }: PillarCardProps): ReactNode {
   const { t } = useTranslation(["bazi", "common"]);
+  const variants = useNarrowLayout() ? NARROW_VARIANTS : WIDE_VARIANTS;
   const isDayPillar = id === "day";
   const borderClass = isDayPillar ? "border-action" : "border-hairline";
   return (
@@ -29,8 +34,8 @@ export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }:
       <Text variant="label" color="secondary">
         {t(`common:units.${id}`)}
       </Text>
-      <View className="min-h-8 justify-center">
-        <Text variant="cellStrong" color={isDayPillar ? "action" : "primary"} className="text-center">
+      <View className="min-h-10 justify-center">
+        <Text variant={variants.strong} color={isDayPillar ? "action" : "primary"} className="text-center">
           {isDayPillar ? t("concepts.dayMaster") : t(`tenGods.${getTenGod(dayMaster, stem)}`)}
         </Text>
       </View>
@@ -40,15 +45,15 @@ export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }:
       </Text>
       <View className="my-2 grow items-center gap-0.5 self-stretch border-y border-hairline py-2">
         {getHiddenStems(branch).map((hidden) => (
-          <Text key={hidden.stem} variant="cell" color="secondary" className="text-center">
-            <Text variant="cellStrong" color={getStemElement(hidden.stem)}>
+          <Text key={hidden.stem} variant={variants.regular} color="secondary" className="text-center">
+            <Text variant={variants.strong} color={getStemElement(hidden.stem)}>
               {t(`common:stems.${STEM_IDS[hidden.stem]}`)}
             </Text>{" "}
             {t(`shortTenGods.${getTenGod(dayMaster, hidden.stem)}`)}
           </Text>
         ))}
       </View>
-      <Text variant="cell" color="secondary">
+      <Text variant={variants.regular} color="secondary">
         {t(`lifeStages.${getLifeStage(dayMaster, branch)}`)}
       </Text>
     </Touchable>

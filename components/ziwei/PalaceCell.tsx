@@ -54,6 +54,11 @@ export function PalaceCell({ palace, density, markers, isSelected, onPress }: Pa
         {title}
       </Text>
       <View className="my-0.5 min-h-8 justify-center bg-sheet">
+        {palace.majorStars.length === 0 && (
+          <Text variant="cell" color="tertiary" className="text-center">
+            {t("concepts.emptyPalace")}
+          </Text>
+        )}
         {palace.majorStars.map((star) => (
           <CellStar key={star.id} star={star} color={star.element} className="text-center" />
         ))}

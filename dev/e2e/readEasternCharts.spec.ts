@@ -1,6 +1,5 @@
-import { expect } from "@playwright/test";
-
 import { buildProfile } from "@/tests/support/profiles";
+import { expect } from "@playwright/test";
 
 import { test } from "../browser/fixtures";
 

@@ -16,7 +16,7 @@ const SYMBOLIC_STAR_IDS = [
 ] as const;
 type SymbolicStarId = (typeof SYMBOLIC_STAR_IDS)[number];
 
-export interface SymbolicStar {
+interface SymbolicStar {
   id: SymbolicStarId;
   pillarIds: PillarId[];
 }

@@ -1,4 +1,7 @@
-import { screen, within } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { renderHook, screen, waitFor, within } from "@testing-library/react-native";
+
+import { useChart } from "@/hooks/useChart";
 
 import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "../support/charts";
 import { buildProfile, SAIGON } from "../support/profiles";
@@ -8,6 +11,20 @@ import { pressElement, selectOption } from "../support/userActions";
 async function pressText(text) {
   await pressElement(screen.getByText(text));
 }
+
+describe("useChart", () => {
+  test("returns the cached chart on a second mount without calling the engine", async () => {
+    const profile = buildProfile();
+    const computeChart = jest.fn(() => ({ lifePalace: 4 }));
+    renderHook(() => useChart("ziwei", profile, computeChart));
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
+
+    const { result } = renderHook(() => useChart("ziwei", profile, computeChart));
+
+    expect(result.current).toEqual({ lifePalace: 4 });
+    expect(computeChart).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe("the Charts tab", () => {
   test("prompts for a profile when there is none", async () => {
