@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 
+import { AdBanner } from "@/components/ads/AdBanner";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { ScreenScrollView } from "@/components/ui/Screen";
 import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
@@ -18,6 +19,7 @@ export const DayPage = memo(function DayPage({ date }: { date: string }): ReactN
       <DaySummaryCard almanac={almanac} />
       <HourGrid almanac={almanac} />
       <ActivityCards almanac={almanac} />
+      <AdBanner placement="today" />
       <StarSections almanac={almanac} />
       <RulerSection almanac={almanac} />
       <DepartureSection almanac={almanac} />
