@@ -1,12 +1,13 @@
 import { z } from "zod/v3";
 
+import { DREAM_REGIONS } from "@/lib/dreams/dreamEntries";
 import { LANGUAGES } from "@/lib/text/languages";
 
 import { createSingleRecordStore } from "./storage/singleRecordStore";
 
 const settingsSchema = z.object({
   lang: z.enum(LANGUAGES),
-  dreamRegion: z.enum(["north", "south"]),
+  dreamRegion: z.enum(DREAM_REGIONS),
 });
 
 export const useSettingsStore = createSingleRecordStore(

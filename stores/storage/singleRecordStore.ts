@@ -21,7 +21,7 @@ async function backUpUnreadableValue<Value>(format: RecordFormat<Value>): Promis
 /** Creates a store for one record, which has `defaultValue` until a readable one is stored. */
 export function createSingleRecordStore<Value extends object>(
   format: RecordFormat<Value>,
-  defaultValue: Value,
+  defaultValue: NoInfer<Value>,
 ): UseBoundStore<StoreApi<SingleRecordState<Value>>> {
   return create<SingleRecordState<Value>>((setState, getState) => {
     async function readStorage(): Promise<void> {
