@@ -14,6 +14,8 @@ export type HouseSystem = "placidus" | "porphyry";
 export const HOUSE_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 export type HouseNumber = (typeof HOUSE_NUMBERS)[number];
 
+export const CHART_ANGLE_IDS = ["ascendant", "midheaven"] as const;
+
 /** Longitudes are in degrees in [0, 360). */
 export interface Houses {
   system: HouseSystem;

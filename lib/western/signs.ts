@@ -19,14 +19,6 @@ export type SignId = (typeof SIGN_IDS)[number];
 const SIGN_ELEMENTS = ["fire", "earth", "air", "water"] as const;
 export type SignElement = (typeof SIGN_ELEMENTS)[number];
 
-export interface SignPosition {
-  sign: SignId;
-  /** 0..29. */
-  degrees: number;
-  /** 0..59. */
-  arcminutes: number;
-}
-
 export const DEGREES_PER_SIGN = 30;
 
 /** `longitude` is in [0, 360). */
@@ -42,11 +34,7 @@ export function getSignElement(sign: SignId): SignElement {
   return SIGN_ELEMENTS[SIGN_IDS.indexOf(sign) % SIGN_ELEMENTS.length];
 }
 
-/** Splits a longitude in [0, 360) for display. It truncates, because rounding could move a planet into the next sign. */
-export function getSignPosition(longitude: number): SignPosition {
-  return {
-    sign: getSign(longitude),
-    degrees: Math.floor(longitude % DEGREES_PER_SIGN),
-    arcminutes: Math.floor((longitude % 1) * 60),
-  };
+/** Returns the distance of `longitude` from the start of its sign, in [0, 30). */
+export function getDegreesInSign(longitude: number): number {
+  return longitude % DEGREES_PER_SIGN;
 }

@@ -33,6 +33,21 @@ test("twins have ten exact conjunctions", () => {
   expect(aspects.filter((aspect) => aspect.type === "conjunction" && aspect.orbDegrees === 0)).toHaveLength(10);
 });
 
+describe("overlaidPlacements", () => {
+  test("places the first chart's planets in the second chart's houses", () => {
+    // House 12 of this chart runs from 345.09° to 22.96°.
+    const secondChart = computeNatalChart(buildBirthData({ birthDate: "1993-03-27", birthTime: "06:50" }));
+
+    expect(computeSynastry(equinoxChart, secondChart).overlaidPlacements.sun.house).toBe(12);
+  });
+
+  test("has no house when the second birth time is unknown", () => {
+    const untimedChart = computeNatalChart(buildBirthData({ birthTime: null }));
+
+    expect(computeSynastry(equinoxChart, untimedChart).overlaidPlacements.sun.house).toBeNull();
+  });
+});
+
 describe("strongestContacts", () => {
   test("holds at most six aspects", () => {
     expect(computeSynastry(equinoxChart, equinoxChart).strongestContacts).toHaveLength(6);
