@@ -25,6 +25,11 @@ export function getNaYinIndex(stemBranch: StemBranch): number {
   return Math.floor(getCycleIndex(stemBranch) / 2);
 }
 
+/** Returns the index 0..29 for a lunar year, counted in 60-year cycles from the Giáp Tý year 4. */
+export function getYearNaYinIndex(lunarYear: number): number {
+  return Math.floor(((lunarYear - 4) % 60) / 2);
+}
+
 export function getNaYinElement(naYinIndex: number): Element {
   return NA_YIN_ELEMENTS[naYinIndex % NA_YIN_ELEMENTS.length];
 }
