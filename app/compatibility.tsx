@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CheckScreen } from "@/components/household/CheckScreen";
+import { CompatibilityResult } from "@/components/household/compatibility/CompatibilityResult";
+import { useCoupleInputs } from "@/components/household/compatibility/useCoupleInputs";
+import { PersonInput } from "@/components/household/PersonInput";
+import { Notice } from "@/components/ui/Notice";
+
+export default function CompatibilityRoute(): ReactNode {
+  const { t } = useTranslation(["household", "lookups"]);
+  const [firstInput, secondInput] = useCoupleInputs();
+  const first = firstInput.person;
+  const second = secondInput.person;
+
+  function renderResult(): ReactNode {
+    if (first === null || second === null) return null;
+    if (first.profile !== null && first.profile === second.profile) {
+      return <Notice kind="error" message={t("couple.sameProfile")} />;
+    }
+    return <CompatibilityResult first={first} second={second} />;
+  }
+
+  return (
+    <CheckScreen title={t("lookups:rows.couple.title")} personCount={2} result={renderResult()}>
+      <PersonInput
+        title={t("couple.first")}
+        color="couple"
+        input={firstInput}
+        excludedProfileId={second?.profile?.id}
+      />
+      <PersonInput
+        title={t("couple.second")}
+        color="couple"
+        input={secondInput}
+        excludedProfileId={first?.profile?.id}
+      />
+    </CheckScreen>
+  );
+}
