@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { countReadingCharacters, MAX_QUESTION_LENGTH, normalizeReadingText } from "@/lib/history/readingText";
 
 interface QuestionFormProps {
@@ -38,6 +39,7 @@ export function QuestionForm({ introduction, illustration, submitLabel, onSubmit
         onChangeText={setQuestion}
       />
       <Button label={submitLabel} disabled={isTooLong} onPress={() => onSubmit(normalizeReadingText(question))} />
+      <UnsavedChangesGuard hasChanges={characterCount > 0} />
     </Card>
   );
 }

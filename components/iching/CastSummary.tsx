@@ -16,7 +16,7 @@ import { useExplanation } from "@/providers/ExplanationContext";
 import { CastFigure } from "./HexagramFigure";
 import { openHexagram } from "./openHexagram";
 
-const FIGURE_WIDTH = 84;
+const FIGURE_WIDTH = 78;
 
 interface TermChipProps {
   termId: "primary" | "changed" | "changingLines";
@@ -73,7 +73,7 @@ export function CastSummary({ lines, interpretation }: CastSummaryProps): ReactN
         <HexagramColumn termId="primary" lines={lines} />
         {changed && (
           <>
-            <View className="pt-[84px]">
+            <View className="pt-20">
               <Icon name="arrow-forward" size={16} color="tertiary" />
             </View>
             <HexagramColumn termId="changed" lines={changed.lines} />

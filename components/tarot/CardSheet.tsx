@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { ChipGroup } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { DealtCard } from "@/lib/tarot/celticCross";
@@ -10,21 +11,21 @@ import { CardFace } from "./CardFace";
 import { OrientationChip } from "./OrientationChip";
 import { useCardText } from "./useCardText";
 
-const CARD_WIDTH = 152;
+const CARD_WIDTH = 168;
 
 export function CardSheet({ card, onClose }: { card: DealtCard; onClose: () => void }): ReactNode {
   const { name, keywords, meaning, position, positionMeaning } = useCardText(card);
   return (
     <BottomSheet title={name} onClose={onClose}>
-      <View className="flex-row items-center gap-4">
+      <View className="items-center">
         <CardFace card={card} width={CARD_WIDTH} />
-        <View className="flex-1 items-start gap-3">
-          <OrientationChip reversed={card.reversed} />
-          <Text variant="bodyStrong" color="tarot">
-            {keywords}
-          </Text>
-        </View>
       </View>
+      <ChipGroup className="justify-center">
+        <OrientationChip reversed={card.reversed} />
+        <Text variant="bodyStrong" color="tarot" className="shrink text-center">
+          {keywords}
+        </Text>
+      </ChipGroup>
       <Text>{meaning}</Text>
       <Section title={position} color="tarot">
         <Text color="secondary">{positionMeaning}</Text>

@@ -1,12 +1,9 @@
+import { SAVED_CAST as cast, SAVED_SPREAD as spread } from "@/tests/support/readings";
 import type { Page } from "@playwright/test";
 
-import castRecord from "@/tests/fixtures/storage/ichingReading.v1.json";
-import spreadRecord from "@/tests/fixtures/storage/tarotReading.v1.json";
 
 import { captureScreen } from "./captureScreen";
 
-const cast = castRecord.data;
-const spread = spreadRecord.data;
 const records = { [`reading:${cast.id}`]: cast, [`reading:${spread.id}`]: spread };
 
 function clickButton(page: Page, name: string): Promise<void> {

@@ -1,0 +1,217 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+
+import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
+import { advanceTime, renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
+import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
+
+const NOTE_LABEL = "Ghi chú (không bắt buộc)";
+const CAST_URL = `/history/${SAVED_CAST.id}`;
+
+async function renderWithReadings(url, options) {
+  for (const reading of [SAVED_CAST, SAVED_SPREAD]) await seedRecord(`reading:${reading.id}`, reading);
+  return renderApp(url, options);
+}
+
+async function readStoredReadings() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:"));
+  return (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json).data);
+}
+
+function getListedTimes() {
+  return screen.getAllByText(/^\d+\/\d+\/\d+, /).map((element) => element.props.children);
+}
+
+function getCardLabels() {
+  return screen.getAllByLabelText(/, (Xuôi|Ngược)$/).map((element) => element.props.accessibilityLabel);
+}
+
+describe("saving", () => {
+  async function openSaveSheet() {
+    const app = await renderApp("/iching");
+    await typeText("Câu hỏi (không bắt buộc)", " Có nên chuyển nhà? ");
+    await pressButton("Gieo quẻ");
+    await pressButton("Lưu");
+    return app;
+  }
+
+  test("stores the question, the note and the time of the cast", async () => {
+    await openSaveSheet();
+    await typeText(NOTE_LABEL, "Xem lại sau Tết");
+
+    await pressButton("Lưu");
+
+    expect(await readStoredReadings()).toMatchObject([
+      {
+        kind: "iching",
+        question: "Có nên chuyển nhà?",
+        note: "Xem lại sau Tết",
+        createdAt: "2027-01-07T03:00:00.000Z",
+      },
+    ]);
+  });
+
+  test("disables the save button of a saved reading", async () => {
+    await openSaveSheet();
+
+    await pressButton("Lưu");
+
+    expect(screen.getByRole("button", { name: "Đã lưu" })).toBeDisabled();
+  });
+
+  test("accepts a note of 1,000 characters typed with decomposed diacritics", async () => {
+    await openSaveSheet();
+    await typeText(NOTE_LABEL, "ế".repeat(1000).normalize("NFD"));
+
+    await pressButton("Lưu");
+
+    expect(await readStoredReadings()).toMatchObject([{ note: "ế".repeat(1000) }]);
+  });
+
+  test("refuses a note of 1,001 characters and names the limit", async () => {
+    await openSaveSheet();
+    await typeText(NOTE_LABEL, "a".repeat(1001));
+
+    await pressButton("Lưu");
+
+    expect(screen.getByText("Chỉ được tối đa 1000 ký tự; hiện có 1001.")).toBeOnTheScreen();
+    expect(await readStoredReadings()).toEqual([]);
+  });
+
+  test("keeps the note and reports a failed write", async () => {
+    const { t } = await openSaveSheet();
+    await typeText(NOTE_LABEL, "Xem lại sau Tết");
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+
+    await pressButton("Lưu");
+
+    expect(screen.getByText(t("storage.writeFailed"))).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Xem lại sau Tết");
+  });
+
+  test("reopens a spread with the same cards and orientations after a restart", async () => {
+    await renderApp("/tarot");
+    await pressButton("Xào bài");
+    await pressButton("Lật tất cả");
+    const expectedLabels = getCardLabels();
+    await pressButton("Lưu");
+    await pressButton("Lưu");
+
+    await restartApp("/history");
+    await pressElement(screen.getByText(/^Thập tự Celtic: /));
+
+    expect(new Set(expectedLabels).size).toBe(10);
+    expect(getCardLabels()).toEqual(expectedLabels);
+  });
+});
+
+describe("list", () => {
+  test("reads no reading at startup", async () => {
+    await renderWithReadings("/");
+
+    expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys)).not.toContain(`reading:${SAVED_CAST.id}`);
+  });
+
+  test("lists readings newest first, in local time", async () => {
+    await renderWithReadings("/history");
+
+    expect(getListedTimes()).toEqual(["7/1/2027, 00:15", "5/1/2027, 20:30"]);
+  });
+
+  test("filters by kind", async () => {
+    await renderWithReadings("/history");
+
+    await pressButton("Kinh Dịch", "radio");
+
+    expect(getListedTimes()).toEqual(["5/1/2027, 20:30"]);
+  });
+
+  test("leads from the empty history to a cast", async () => {
+    await renderApp("/history");
+
+    await pressButton("Gieo một quẻ");
+
+    expect(screen).toHavePathname("/iching");
+  });
+
+  test("reports an unreadable record beside the readable ones", async () => {
+    await AsyncStorage.setItem("reading:corrupt", "{");
+
+    const { t } = await renderWithReadings("/history");
+
+    expect(screen.getByText(t("storage.unreadable", { recordCount: 1 }))).toBeOnTheScreen();
+    expect(getListedTimes()).toHaveLength(2);
+  });
+});
+
+describe("saved reading", () => {
+  async function typeNote(text) {
+    const app = await renderWithReadings(CAST_URL);
+    await pressButton("Sửa ghi chú");
+    await typeText(NOTE_LABEL, text);
+    return app;
+  }
+
+  test("opens in the current language", async () => {
+    const { t } = await renderWithReadings(CAST_URL, { language: "zh" });
+
+    expect(screen.getByText(t("iching:hexagrams.difficultBeginning.lines.fourth"))).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Đã nhận việc", "Đã nhận việc"],
+    ["  ", null],
+  ])("changes only the note when it is edited to %j", async (text, expectedNote) => {
+    await typeNote(text);
+
+    await pressButton("Lưu");
+
+    expect(await readStoredReadings()).toEqual([{ ...SAVED_CAST, note: expectedNote }, SAVED_SPREAD]);
+  });
+
+  test("shows markup and interpolation syntax in a note as text", async () => {
+    const note = "<b>{{name}}</b> $t(appName)";
+    await typeNote(note);
+
+    await pressButton("Lưu");
+
+    expect(screen.getByText(note)).toBeOnTheScreen();
+  });
+
+  test("keeps an unsaved note when its sheet is dismissed", async () => {
+    const { t } = await typeNote("Đã nhận việc");
+    await pressButton(t("actions.close"));
+    await advanceTime(1000);
+    expect(screen.queryByLabelText(NOTE_LABEL)).toBeNull();
+
+    await pressButton("Sửa ghi chú");
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Đã nhận việc");
+  });
+
+  test("keeps the reading when the deletion is cancelled", async () => {
+    await renderWithReadings(CAST_URL);
+    await pressButton("Xóa lần xem này");
+
+    await pressButton("Hủy");
+
+    expect(await readStoredReadings()).toHaveLength(2);
+  });
+
+  test("deletes the reading after confirmation and returns to the list", async () => {
+    await renderWithReadings("/history");
+    await pressElement(screen.getByText(SAVED_CAST.question));
+    await pressButton("Xóa lần xem này");
+
+    await pressButton("Xóa");
+
+    expect(await readStoredReadings()).toEqual([SAVED_SPREAD]);
+    expect(screen).toHavePathname("/history");
+  });
+
+  test("reports an unknown id", async () => {
+    const { t } = await renderWithReadings("/history/unknown");
+
+    expect(screen.getByText(t("history:notFound.title"))).toBeOnTheScreen();
+  });
+});
