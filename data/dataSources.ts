@@ -1,4 +1,4 @@
-/** The third-party material that the app bundles, in display order. `license` is null when no terms need reproducing. */
+/** The third-party material in the app, in display order. `license` is null when no terms need reproducing. */
 export const DATA_SOURCES = [
   {
     id: "cities",

@@ -39,7 +39,7 @@ const profileSchema = z
 /** Profiles, oldest first. Write through `saveProfile` and `deleteProfile`, which keep the chart cache consistent. */
 export const useProfileStore = createCollectionStore<Profile>(
   { name: "profile", version: 1, schema: profileSchema },
-  (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt) || (first.id < second.id ? -1 : 1),
+  (first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1),
 );
 
 /** The profile that charts and lookups show. It is not persisted. */

@@ -13,7 +13,7 @@ import type { Profile } from "@/stores/profileStore";
 import { openProfileEditor } from "./openProfileEditor";
 import { useProfileSummary } from "./useProfileSummary";
 
-/** The gradients that are dark enough for a white initial. The birth date selects one, so a person keeps their colour. */
+/** Dark enough for a white initial. The birth date selects one, so a person keeps their colour. */
 const GRADIENT_NAMES = ["directions", "tarot", "numerology", "iching", "naYin", "yearlyStar"] as const;
 
 interface ProfileCardProps {

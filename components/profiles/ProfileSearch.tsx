@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
-import { filterByName } from "@/lib/profiles/profileName";
+import { createNameSearch } from "@/lib/profiles/profileName";
 import type { Profile } from "@/stores/profileStore";
 
 /** A shorter list fits on one screen. */
@@ -18,7 +18,8 @@ interface ProfileSearch {
 export function useProfileSearch(profiles: Profile[]): ProfileSearch {
   const { t } = useTranslation("profiles");
   const [query, setQuery] = useState("");
-  const matches = useMemo(() => filterByName(profiles, query), [profiles, query]);
+  const searchProfiles = useMemo(() => createNameSearch(profiles), [profiles]);
+  const matches = useMemo(() => searchProfiles(query), [searchProfiles, query]);
   return {
     // A deletion can shorten the list during a search, and the query must remain clearable.
     isSearchable: profiles.length >= MIN_SEARCHABLE_PROFILE_COUNT || query !== "",

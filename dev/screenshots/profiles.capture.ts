@@ -12,6 +12,11 @@ captureScreen("profiles-delete", {
   records,
   prepareScreen: (page, t) => page.getByLabel(t("profiles:delete.action", { name: hanoiProfile.name })).click(),
 });
+captureScreen("profiles-selector", {
+  url: "/charts",
+  records,
+  prepareScreen: (page, t) => page.getByLabel(t("profiles:selector.chipLabel", { name: hanoiProfile.name })).click(),
+});
 
 captureScreen("profile-editor-saved", { url: `/profile-editor?id=${saigonProfile.id}`, records });
 captureScreen("profile-editor-disputed", { url: `/profile-editor?id=${hueProfile.id}`, records });

@@ -1,4 +1,4 @@
-import { filterByName, findNameError, getNameInitial } from "./profileName";
+import { createNameSearch, findNameError, getNameInitial } from "./profileName";
 
 describe("findNameError", () => {
   test.each([
@@ -26,8 +26,8 @@ describe("getNameInitial", () => {
   });
 });
 
-describe("filterByName", () => {
+describe("createNameSearch", () => {
   test("ignores case and diacritics", () => {
-    expect(filterByName([{ name: "Trần Đức" }, { name: "Lan" }], " DUC")).toEqual([{ name: "Trần Đức" }]);
+    expect(createNameSearch([{ name: "Trần Đức" }, { name: "Lan" }])(" DUC")).toEqual([{ name: "Trần Đức" }]);
   });
 });

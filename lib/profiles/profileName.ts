@@ -19,8 +19,11 @@ export function getNameInitial(name: string): string {
   return initial.toUpperCase();
 }
 
-/** Keeps the items whose name contains `query`, ignoring case and diacritics. */
-export function filterByName<Item extends { name: string }>(items: Item[], query: string): Item[] {
-  const foldedQuery = foldText(query);
-  return foldedQuery === "" ? items : items.filter((item) => foldText(item.name).includes(foldedQuery));
+/** Folds the names once, and returns a substring search over them that ignores case and diacritics. */
+export function createNameSearch<Item extends { name: string }>(items: Item[]): (query: string) => Item[] {
+  const foldedNames = items.map((item) => foldText(item.name));
+  return (query) => {
+    const foldedQuery = foldText(query);
+    return items.filter((_, index) => foldedNames[index].includes(foldedQuery));
+  };
 }

@@ -16,8 +16,8 @@ import {
 const AMBIGUOUS_BIRTH = { ...SAN_JOSE, birthDate: "2021-11-07", birthTime: "01:30" };
 const CACHE_KEY = "chartCache:id-Minh:bazi";
 
-async function openNewProfile() {
-  await renderApp("/profiles");
+async function openNewProfile(url = "/profiles") {
+  await renderApp(url);
   await pressButton("Tạo hồ sơ");
 }
 
@@ -44,8 +44,8 @@ async function chooseCity(cityName) {
   await pressElement(screen.getByText(cityName));
 }
 
-async function fillNewProfile() {
-  await openNewProfile();
+async function fillNewProfile(url) {
+  await openNewProfile(url);
   await typeText("Tên", " Lan ");
   await selectOption("Giới tính", "female");
   await chooseCity("TP. Hồ Chí Minh");
@@ -97,6 +97,14 @@ describe("saving", () => {
 
     expect(screen).toHavePathname("/profiles");
     expect(screen.getByText("Minh Quân")).toBeOnTheScreen();
+  });
+
+  test("returns to the screen whose prompt opened the editor", async () => {
+    await fillNewProfile("/charts");
+
+    await pressButton("Lưu");
+
+    expect(screen).toHavePathname("/charts");
   });
 
   test("keeps createdAt and sets updatedAt", async () => {

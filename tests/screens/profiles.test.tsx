@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { version } from "@/package.json";
+import { deleteProfile } from "@/stores/profileStore";
 import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
 import { buildProfile } from "@/tests/support/profiles";
 import { renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
-import { pressButton, typeText } from "@/tests/support/userActions";
+import { openField, pressButton, pressElement, typeText } from "@/tests/support/userActions";
 
 function seedProfile(overrides) {
   const profile = buildProfile(overrides);
@@ -41,6 +42,26 @@ describe("the profile list", () => {
     await typeText("Tìm theo tên", "duc");
 
     expect(screen.getByLabelText(/^Sửa hồ sơ/)).toHaveAccessibleName("Sửa hồ sơ Đức");
+  });
+});
+
+describe("the profile selector", () => {
+  beforeEach(async () => {
+    await seedProfile({ name: "Lan" });
+    await seedProfile({ name: "Minh" });
+    await renderApp("/charts");
+    await openField("Hồ sơ");
+    await pressElement(screen.getByText("Minh"));
+  });
+
+  test("shows the chosen profile", () => {
+    expect(screen.getByLabelText("Hồ sơ: Minh")).toBeOnTheScreen();
+  });
+
+  test("falls back to the oldest profile when the chosen one is deleted", async () => {
+    await act(() => deleteProfile("id-Minh"));
+
+    expect(screen.getByLabelText("Hồ sơ: Lan")).toBeOnTheScreen();
   });
 });
 

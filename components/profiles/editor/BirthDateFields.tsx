@@ -43,7 +43,6 @@ export function BirthDateFields({ draft, errors, onChange }: DraftFieldsProps): 
                 label={t(`common:units.${unit}`)}
                 inputMode="numeric"
                 returnKeyType="done"
-                selectTextOnFocus
                 value={dateEntry[unit]}
                 onChangeText={(text) => changeEntry({ [unit]: text })}
               />

@@ -6,11 +6,15 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow, ListSeparator } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
 import { SearchField } from "@/components/ui/TextField";
 import type { City } from "@/lib/cities/cities";
 import { searchCities } from "@/lib/cities/citySearch";
 
 import { useCityLabels } from "./useCityLabels";
+
+/** Enough for every city of a Vietnamese province. Beyond this, typing is faster than scrolling. */
+const MAX_ROW_COUNT = 30;
 
 interface CitySheetProps {
   onSelect: (city: City) => void;
@@ -34,7 +38,7 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps): ReactNode {
       <SearchField autoFocus label={t("birthplace.search")} value={query} onChangeText={changeQuery} />
       <FlashList
         ref={listRef}
-        data={cities}
+        data={cities.slice(0, MAX_ROW_COUNT)}
         keyExtractor={(city) => city.id}
         renderItem={({ item }) => (
           <ListRow
@@ -52,6 +56,13 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps): ReactNode {
             title={t("birthplace.emptyTitle")}
             message={t("birthplace.emptyMessage")}
           />
+        }
+        ListFooterComponent={
+          cities.length > MAX_ROW_COUNT ? (
+            <Text variant="label" color="tertiary" className="pt-3 text-center">
+              {t("birthplace.moreResults", { cityCount: cities.length - MAX_ROW_COUNT })}
+            </Text>
+          ) : null
         }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

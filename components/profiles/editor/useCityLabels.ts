@@ -14,9 +14,10 @@ export function useCityLabels(): CityLabels {
   const language = useLanguage();
   const getAreaName = (areaId: string): string => getAreaNames(areaId)[language];
 
-  function formatCityArea({ countryId, regionId, formerRegionId }: City): string {
+  function formatCityArea({ names, countryId, regionId, formerRegionId }: City): string {
     const country = getAreaName(countryId);
-    if (regionId === null) return country;
+    // A Vietnamese province is identified by its name, which its capital often shares.
+    if (regionId === null || regionId === names.vi) return country;
     const region = getAreaName(regionId);
     if (formerRegionId === null) return t("birthplace.area", { region, country });
     return t("birthplace.mergedArea", { region, formerRegion: getAreaName(formerRegionId), country });
