@@ -13,15 +13,13 @@ module.exports = defineConfig([
   globalIgnores(["**/dist", "ios", "android", "**/.expo"]),
   expoConfig,
   {
-    // dev/ has its own package.json but shares the root's packages.
-    settings: { "import/external-module-folders": [`${__dirname}/node_modules`] },
+    settings: { "import/internal-regex": "^@/" },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": [
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -28,7 +28,7 @@ function InputBox({ hasError, leading, trailing, ...inputProps }: InputBoxProps)
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className={`min-w-0 flex-1 p-3 font-sans text-[15px] text-primary ${inputProps.multiline ? "max-h-48 min-h-24" : "min-h-[46px]"}`}
+        className={`min-w-0 flex-1 rounded-control p-3 font-sans text-[15px] text-primary ${inputProps.multiline ? "max-h-48 min-h-24" : "min-h-[46px]"}`}
         {...inputProps}
       />
       {trailing}
