@@ -2,6 +2,7 @@ import { registerRootComponent, requireNativeModule } from "expo";
 
 import { PromotionAdSlot } from "@/components/ads/PromotionAdSlot";
 import { deviceClock } from "@/services/deviceClock";
+import { createDeviceReminderScheduler } from "@/services/deviceReminderScheduler";
 import { NativePager } from "@/services/NativePager";
 import { deviceNetworkMonitor } from "@/services/networkMonitor";
 import { secureRandomSource } from "@/services/randomSource";
@@ -15,6 +16,7 @@ const services: Services = {
   randomSource: secureRandomSource,
   networkMonitor: deviceNetworkMonitor,
   billing: createStoreBilling(requireNativeModule("StoreBilling")),
+  reminderScheduler: createDeviceReminderScheduler(),
   AdSlot: PromotionAdSlot,
   Pager: NativePager,
 };

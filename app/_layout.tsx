@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { ReminderHost } from "@/components/events/ReminderHost";
 import { ExplanationHost } from "@/components/root/ExplanationHost";
 import { COLORS } from "@/constants/colors";
 import { useEntitlementRefresh } from "@/hooks/useEntitlementRefresh";
@@ -29,6 +30,7 @@ export default function RootLayout(): ReactNode {
         <ThemeProvider value={NAVIGATION_THEME}>
           <ExplanationHost>
             <Stack screenOptions={{ headerShown: false }} />
+            <ReminderHost />
           </ExplanationHost>
         </ThemeProvider>
       </LanguageProvider>

@@ -1,5 +1,6 @@
+import { createDeviceReminderScheduler } from "@/services/deviceReminderScheduler";
 import { NativePager } from "@/services/NativePager";
 
 import { registerDevApp } from "./registerDevApp";
 
-registerDevApp({ Pager: NativePager });
+registerDevApp({ reminderScheduler: createDeviceReminderScheduler(), Pager: NativePager });

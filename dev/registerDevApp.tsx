@@ -1,15 +1,19 @@
+import { registerRootComponent } from "expo";
+
 import { AppRoot } from "@/AppRoot";
 import { deviceNetworkMonitor } from "@/services/networkMonitor";
 import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
 import { useProfileStore } from "@/stores/profileStore";
-import { registerRootComponent } from "expo";
 
 import { createPremiumServices } from "./fakes/premiumServices";
 import { SAMPLE_PROFILES } from "./sampleProfiles";
 
 /** Starts the app with stand-ins for the native modules that Expo Go and the browser lack. */
-export function registerDevApp(platformServices: Pick<Services, "Pager">, fakeModes?: Record<string, string>): void {
+export function registerDevApp(
+  platformServices: Pick<Services, "reminderScheduler" | "Pager">,
+  fakeModes?: Record<string, string>,
+): void {
   const services: Services = {
     clock: { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -new Date().getTimezoneOffset() },
     randomSource: secureRandomSource,

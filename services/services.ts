@@ -4,6 +4,7 @@ import type { Clock } from "./clock";
 import type { NetworkMonitor } from "./networkMonitor";
 import type { PagerComponent } from "./pager";
 import type { RandomSource } from "./randomSource";
+import type { ReminderScheduler } from "./reminderScheduler";
 
 /** Everything that differs between the production app, the dev entries and the tests. */
 export interface Services {
@@ -11,6 +12,7 @@ export interface Services {
   randomSource: RandomSource;
   networkMonitor: NetworkMonitor;
   billing: Billing;
+  reminderScheduler: ReminderScheduler;
   AdSlot: AdSlot;
   Pager: PagerComponent;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { PlaceholderAdSlot } from "@/dev/fakes/FakeAdSlot";
 import { createFakeNetworkMonitor } from "@/dev/fakes/fakeNetworkMonitor";
+import { createFakeReminderScheduler } from "@/dev/fakes/fakeReminderScheduler";
 import { createFakeStoreModule } from "@/dev/fakes/fakeStoreModule";
 import { NativePager } from "@/services/NativePager";
 import { createStoreBilling } from "@/services/storeBilling";
@@ -15,6 +16,7 @@ export function createTestServices() {
     randomSource: { getRandomBytes: createSeededRandomBytes(1), createUuid: randomUUID },
     networkMonitor: createFakeNetworkMonitor({ isOnline: false }),
     billing: createStoreBilling(createFakeStoreModule()),
+    reminderScheduler: createFakeReminderScheduler(),
     AdSlot: PlaceholderAdSlot,
     Pager: NativePager,
   };
