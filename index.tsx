@@ -8,6 +8,7 @@ import { deviceNetworkMonitor } from "@/services/networkMonitor";
 import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
 import { createStoreBilling } from "@/services/storeBilling";
+import { registerWidget } from "@/widgets/registerWidget";
 
 import { AppRoot } from "./AppRoot";
 
@@ -17,6 +18,7 @@ const services: Services = {
   networkMonitor: deviceNetworkMonitor,
   billing: createStoreBilling(requireNativeModule("StoreBilling")),
   reminderScheduler: createDeviceReminderScheduler(),
+  widgetPublisher: registerWidget(deviceClock),
   AdSlot: PromotionAdSlot,
   Pager: NativePager,
 };

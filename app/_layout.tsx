@@ -9,6 +9,7 @@ import { COLORS } from "@/constants/colors";
 import { useEntitlementRefresh } from "@/hooks/useEntitlementRefresh";
 import { useNetworkMonitor } from "@/hooks/useNetworkMonitor";
 import { useStartup } from "@/hooks/useStartup";
+import { useWidgetSync } from "@/hooks/useWidgetSync";
 import { LanguageProvider } from "@/providers/LanguageProvider";
 
 export { CrashScreen as ErrorBoundary } from "@/components/root/CrashScreen";
@@ -22,6 +23,7 @@ export default function RootLayout(): ReactNode {
   const isReady = useStartup();
   useNetworkMonitor();
   useEntitlementRefresh();
+  useWidgetSync(isReady);
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>

@@ -6,6 +6,7 @@ import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
 import { useProfileStore } from "@/stores/profileStore";
 
+import { fakeWidgetPublisher } from "./fakes/fakeWidgetPublisher";
 import { createPremiumServices } from "./fakes/premiumServices";
 import { SAMPLE_PROFILES } from "./sampleProfiles";
 
@@ -18,6 +19,7 @@ export function registerDevApp(
     clock: { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -new Date().getTimezoneOffset() },
     randomSource: secureRandomSource,
     networkMonitor: deviceNetworkMonitor,
+    widgetPublisher: fakeWidgetPublisher,
     ...createPremiumServices(fakeModes),
     ...platformServices,
   };

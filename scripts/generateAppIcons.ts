@@ -30,6 +30,10 @@ async function generateAppIcons(): Promise<void> {
     .removeAlpha()
     .toFile("assets/images/icon.png");
   await renderImage(`<g transform="scale(${ADAPTIVE_ICON_SCALE})">${MARK}</g>`).toFile("assets/images/mark.png");
+  // Android draws a notification icon from its alpha channel.
+  await renderImage(`<g transform="scale(1.4)">${MARK.replaceAll("url(#gold)", "white")}</g>`)
+    .resize(96)
+    .toFile("assets/images/notification.png");
 }
 
 void generateAppIcons();

@@ -5,6 +5,7 @@ import type { NetworkMonitor } from "./networkMonitor";
 import type { PagerComponent } from "./pager";
 import type { RandomSource } from "./randomSource";
 import type { ReminderScheduler } from "./reminderScheduler";
+import type { WidgetPublisher } from "./widgetPublisher";
 
 /** Everything that differs between the production app, the dev entries and the tests. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   billing: Billing;
   reminderScheduler: ReminderScheduler;
+  widgetPublisher: WidgetPublisher;
   AdSlot: AdSlot;
   Pager: PagerComponent;
 }

@@ -4,6 +4,7 @@ import { PlaceholderAdSlot } from "@/dev/fakes/FakeAdSlot";
 import { createFakeNetworkMonitor } from "@/dev/fakes/fakeNetworkMonitor";
 import { createFakeReminderScheduler } from "@/dev/fakes/fakeReminderScheduler";
 import { createFakeStoreModule } from "@/dev/fakes/fakeStoreModule";
+import { fakeWidgetPublisher } from "@/dev/fakes/fakeWidgetPublisher";
 import { NativePager } from "@/services/NativePager";
 import { createStoreBilling } from "@/services/storeBilling";
 
@@ -17,6 +18,7 @@ export function createTestServices() {
     networkMonitor: createFakeNetworkMonitor({ isOnline: false }),
     billing: createStoreBilling(createFakeStoreModule()),
     reminderScheduler: createFakeReminderScheduler(),
+    widgetPublisher: fakeWidgetPublisher,
     AdSlot: PlaceholderAdSlot,
     Pager: NativePager,
   };
