@@ -65,7 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           key={tab.id}
           tab={tab}
           isActive={tab.routeName === activeRouteName}
-          onPress={() => navigation.navigate(tab.routeName)}
+          onPress={() => navigation.navigate(tab.routeName, undefined, { merge: true })}
         />
       ))}
     </View>
