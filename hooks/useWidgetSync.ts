@@ -1,0 +1,38 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
+import { createI18n } from "@/locales/i18n";
+import { useServices } from "@/providers/ServicesContext";
+import { getLocalDate } from "@/services/clock";
+import { useSettingsStore } from "@/stores/settingsStore";
+
+/** Keeps the work out of the frames that follow a launch, a return to the foreground or a language change. */
+const PUBLISH_DELAY_MS = 500;
+
+/** Publishes the widget's timeline once `isAppReady`, on each return to the foreground and on a language change. */
+export function useWidgetSync(isAppReady: boolean): void {
+  const { clock, widgetPublisher } = useServices();
+  const language = useSettingsStore((state) => state.value.lang);
+
+  useEffect(() => {
+    if (!isAppReady) return;
+
+    function publishTimeline(): void {
+      widgetPublisher
+        .publishTimeline(buildWidgetTimeline(getLocalDate(clock), createI18n(language).t))
+        .catch((error) => console.warn("publishTimeline failed; the next return to the foreground retries it", error));
+    }
+
+    let timer = setTimeout(publishTimeline, PUBLISH_DELAY_MS);
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState !== "active") return;
+      clearTimeout(timer);
+      timer = setTimeout(publishTimeline, PUBLISH_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [isAppReady, language, clock, widgetPublisher]);
+}

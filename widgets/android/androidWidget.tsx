@@ -1,0 +1,39 @@
+import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
+
+import { buildWidgetTimeline, type WidgetTimeline } from "@/lib/widget/widgetTimeline";
+import { createI18n } from "@/locales/i18n";
+import { type Clock, getLocalDate } from "@/services/clock";
+import { useSettingsStore } from "@/stores/settingsStore";
+import { createWidgetProps, WIDGET_NAME, type WidgetProps } from "@/widgets/widgetProps";
+
+import { AndroidWidgetLayout } from "./AndroidWidgetLayout";
+import { readStoredRows, writeStoredRows } from "./storedRows";
+
+/** Uses the stored row for `date`, or computes it when the app has never run or has not run for a year. */
+async function loadWidgetProps(date: string): Promise<WidgetProps> {
+  const storedRow = (await readStoredRows()).find((row) => row.date === date);
+  if (storedRow) return createWidgetProps({ row: storedRow });
+
+  await useSettingsStore.getState().load();
+  const { rows, fallbackMessage } = buildWidgetTimeline(date, createI18n(useSettingsStore.getState().value.lang).t);
+  return createWidgetProps({ row: rows.find((row) => row.date === date), fallbackMessage });
+}
+
+/** Registers the headless task that LunarDateWidget.kt starts for each update. */
+export function registerWidgetTask(clock: Clock): void {
+  registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    const props = await loadWidgetProps(getLocalDate(clock));
+    renderWidget(<AndroidWidgetLayout {...props} widgetInfo={widgetInfo} />);
+  });
+}
+
+export async function publishTimeline({ rows }: WidgetTimeline, clock: Clock): Promise<void> {
+  await writeStoredRows(rows);
+  await requestWidgetUpdate({
+    widgetName: WIDGET_NAME,
+    renderWidget: async (widgetInfo) => {
+      const props = await loadWidgetProps(getLocalDate(clock));
+      return <AndroidWidgetLayout {...props} widgetInfo={widgetInfo} />;
+    },
+  });
+}
