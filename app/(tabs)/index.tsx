@@ -9,7 +9,7 @@ export default function TodayRoute(): ReactNode {
   const { t } = useTranslation("almanac");
   return (
     <AlmanacScreen
-      actions={
+      renderActions={(date) => (
         <>
           <IconButton
             icon="search-outline"
@@ -19,10 +19,10 @@ export default function TodayRoute(): ReactNode {
           <IconButton
             icon="calendar-outline"
             label={t("header.calendar")}
-            onPress={() => router.navigate("/calendar")}
+            onPress={() => router.navigate({ pathname: "/calendar", params: { date } })}
           />
         </>
-      }
+      )}
     />
   );
 }

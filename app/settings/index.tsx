@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import appConfig from "@/app.json";
+import { EventLinks } from "@/components/events/EventLinks";
+import { PremiumSetting } from "@/components/premium/PremiumSetting";
 import { LanguageSetting } from "@/components/settings/LanguageSetting";
 import { SettingsGroup, SettingsRow } from "@/components/settings/SettingsGroup";
 import { Card } from "@/components/ui/Card";
@@ -11,16 +13,23 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 
 export default function SettingsRoute(): ReactNode {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "premium"]);
   return (
     <Screen title={t("title")}>
       <LanguageSetting />
+      <EventLinks />
+      <PremiumSetting />
       <Section title={t("about")} color="profiles">
         <SettingsGroup>
           <SettingsRow
             icon="shield-checkmark-outline"
             title={t("privacy.title")}
             onPress={() => router.navigate("/settings/privacy")}
+          />
+          <SettingsRow
+            icon="document-text-outline"
+            title={t("premium:terms.title")}
+            onPress={() => router.navigate("/settings/terms")}
           />
           <SettingsRow
             icon="library-outline"

@@ -26,8 +26,8 @@ import { useSelectedDate } from "./useSelectedDate";
 
 const SUPPORTED_DAY_COUNT = countDaysBetween(MIN_DATE, MAX_DATE) + 1;
 
-/** The almanac for the route's `date` parameter, or for today. `actions` are extra controls for the header. */
-export function AlmanacScreen({ actions }: { actions?: ReactNode }): ReactNode {
+/** The almanac for the route's `date` parameter, or for today. `renderActions` adds controls to the header. */
+export function AlmanacScreen({ renderActions }: { renderActions?: (date: string) => ReactNode }): ReactNode {
   const { t } = useTranslation(["almanac", "common"]);
   const { formatMonthYear } = useFormatters();
   const currentDate = useCurrentTime().date;
@@ -60,11 +60,11 @@ export function AlmanacScreen({ actions }: { actions?: ReactNode }): ReactNode {
       actions={
         <>
           {date !== currentDate && (
-            <View className={actions ? "" : "pr-2"}>
+            <View className={renderActions ? "" : "pr-2"}>
               <Chip label={t("header.returnToToday")} color="action" onPress={() => selectDate(currentDate)} />
             </View>
           )}
-          {actions}
+          {renderActions?.(date)}
         </>
       }
     >

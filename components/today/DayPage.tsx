@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from "react";
 
 import { AdBanner } from "@/components/ads/AdBanner";
+import { DayEvents } from "@/components/events/DayEvents";
+import { UpcomingSection } from "@/components/events/UpcomingSection";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { ScreenScrollView } from "@/components/ui/Screen";
 import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
@@ -17,10 +19,12 @@ export const DayPage = memo(function DayPage({ date }: { date: string }): ReactN
   return (
     <ScreenScrollView>
       <DaySummaryCard almanac={almanac} />
+      <DayEvents date={date} />
       <HourGrid almanac={almanac} />
       <ActivityCards almanac={almanac} />
       <AdBanner placement="today" />
       <StarSections almanac={almanac} />
+      <UpcomingSection date={date} />
       <RulerSection almanac={almanac} />
       <DepartureSection almanac={almanac} />
       <ClashSection almanac={almanac} />

@@ -3,21 +3,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormatters } from "@/hooks/useFormatters";
-import { getLeapMonth, getLunarMonthDayCount, type LunarDate } from "@/lib/calendar/lunarCalendar";
-import { clampLunarDate } from "@/lib/calendar/lunarDateClamp";
-import { MIN_YEAR } from "@/lib/calendar/solarDate";
+import { MAX_LUNAR_DAY, MIN_LUNAR_YEAR } from "@/lib/calendar/anniversary";
+import { getLeapMonth, type LunarDate } from "@/lib/calendar/lunarCalendar";
 
 import { DateColumns } from "./DateField";
 import { ButtonField, type FieldProps } from "./Field";
 import { PickerSheet } from "./PickerSheet";
 import { SwitchRow } from "./SwitchRow";
 
-/** January 1900 belongs to the lunar year 1899. */
-const MIN_LUNAR_YEAR = MIN_YEAR - 1;
-
 interface LunarDateFieldProps extends FieldProps {
   value: LunarDate;
-  /** Receives only dates that exist and fall in the solar years 1900–2100. */
+  /** Can receive a date that does not exist, such as day 30 of a short month: check it with `findLunarDateError`. */
   onChange: (lunarDate: LunarDate) => void;
 }
 
@@ -25,26 +21,19 @@ function LunarDateSheet({ label, value, onChange, onClose }: LunarDateFieldProps
   const { t } = useTranslation();
   const { formatLunarDate } = useFormatters();
   const [draft, setDraft] = useState(value);
-  const changeDraft = (changes: Partial<LunarDate>): void => setDraft(clampLunarDate({ ...draft, ...changes }));
+  const changeDraft = (changes: Partial<LunarDate>): void => setDraft({ ...draft, ...changes });
   return (
     <PickerSheet title={label} subtitle={formatLunarDate(draft)} onConfirm={() => onChange(draft)} onClose={onClose}>
       <View className="flex-1 gap-2">
         <View className="flex-row gap-2">
-          <DateColumns
-            value={draft}
-            dayCount={getLunarMonthDayCount(draft)}
-            minYear={MIN_LUNAR_YEAR}
-            onChange={changeDraft}
-          />
+          <DateColumns value={draft} dayCount={MAX_LUNAR_DAY} minYear={MIN_LUNAR_YEAR} onChange={changeDraft} />
         </View>
-        {getLeapMonth(draft.year) === draft.month && (
-          <SwitchRow
-            title={t("leapMonth.label")}
-            subtitle={t("leapMonth.hint")}
-            value={draft.leap}
-            onChange={(leap) => changeDraft({ leap })}
-          />
-        )}
+        <SwitchRow
+          title={t("leapMonth.label")}
+          subtitle={getLeapMonth(draft.year) === draft.month ? t("leapMonth.hint") : undefined}
+          value={draft.leap}
+          onChange={(leap) => changeDraft({ leap })}
+        />
       </View>
     </PickerSheet>
   );

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { openEventEditor } from "@/components/events/openEventEditor";
+import { openDay } from "@/components/today/openDay";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { useFormatters } from "@/hooks/useFormatters";
+import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
+import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
+import { convertSolarToLunar, getLunarMonthDayCount } from "@/lib/calendar/lunarCalendar";
+import { findHistoricalLunarDate } from "@/lib/profiles/historicalCalendar";
+import { SOUTH_VIETNAM_ZONE_ID } from "@/lib/timezone/vietnamZones";
+
+export function ConversionResult({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation(["calendar", "almanac"]);
+  const { formatWeekdayDate, formatLunarDate, formatStemBranch } = useFormatters();
+  const { stemBranch, rating } = computeDayAlmanac(date);
+  const lunarDate = convertSolarToLunar(date);
+  const isLongMonth = getLunarMonthDayCount(lunarDate) === MAX_LUNAR_DAY;
+  // The South kept the historical calendar longest, so its period includes the North's.
+  const historicalDate = findHistoricalLunarDate(date, SOUTH_VIETNAM_ZONE_ID);
+  return (
+    <>
+      <Card className="gap-1">
+        <Text variant="figure">{formatWeekdayDate(date)}</Text>
+        <Text variant="figure" color="lunar">
+          {formatLunarDate(lunarDate)}
+        </Text>
+        <Text color="secondary">
+          {t("converter.stemBranches", {
+            day: formatStemBranch(stemBranch.day),
+            month: formatStemBranch(stemBranch.month),
+            year: formatStemBranch(stemBranch.year),
+          })}
+        </Text>
+        <ChipGroup className="pt-2">
+          <Chip label={t(`almanac:ratings.${rating}`)} color={rating} />
+          <Chip label={t(isLongMonth ? "converter.longMonth" : "converter.shortMonth")} />
+        </ChipGroup>
+      </Card>
+      {historicalDate && (
+        <Notice message={t("converter.historicalDate", { lunarDate: formatLunarDate(historicalDate) })} />
+      )}
+      <Button label={t("converter.openDay")} onPress={() => openDay(date)} />
+      <Button variant="tinted" label={t("converter.addEvent")} onPress={() => openEventEditor({ date })} />
+    </>
+  );
+}

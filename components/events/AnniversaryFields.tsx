@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { createNumberOptions } from "@/components/ui/choice";
+import { Field } from "@/components/ui/Field";
+import { SelectField } from "@/components/ui/SelectField";
+import { Text } from "@/components/ui/Text";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useFormatters } from "@/hooks/useFormatters";
+import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
+import { MONTHS_PER_COMMON_YEAR } from "@/lib/calendar/lunarMonths";
+import { listNextEventOccasions } from "@/lib/events/upcomingOccasions";
+
+import type { EventFieldsProps } from "./eventFieldsProps";
+import { useOccasionText } from "./useOccasionText";
+
+/** The lunar day and month, and the solar date on which they next fall. */
+export function AnniversaryFields({ draft, onChange }: EventFieldsProps): ReactNode {
+  const { t } = useTranslation("events");
+  const { formatLunarDay, formatLunarMonth, formatWeekdayDate } = useFormatters();
+  const { formatCountdown } = useOccasionText();
+  const currentDate = useCurrentTime().date;
+  const nextDate = listNextEventOccasions([draft], currentDate).at(0)?.date;
+  const columns = [
+    { unit: "day", options: createNumberOptions(1, MAX_LUNAR_DAY, formatLunarDay) },
+    { unit: "month", options: createNumberOptions(1, MONTHS_PER_COMMON_YEAR, formatLunarMonth) },
+  ] as const;
+  return (
+    <>
+      <View className="flex-row gap-2">
+        {columns.map(({ unit, options }) => (
+          <View key={unit} className="flex-1">
+            <SelectField
+              label={t(`editor.${unit}`)}
+              options={options}
+              value={draft[unit]}
+              onChange={(value) => onChange({ [unit]: value })}
+            />
+          </View>
+        ))}
+      </View>
+      {nextDate !== undefined && (
+        <Field label={t("editor.nextDate")} hint={draft.day === MAX_LUNAR_DAY ? t("editor.shortMonthRule") : undefined}>
+          <ChipGroup>
+            <Text variant="figure">{formatWeekdayDate(nextDate)}</Text>
+            <Chip color="lunar" label={formatCountdown(currentDate, nextDate)} />
+          </ChipGroup>
+        </Field>
+      )}
+      <Text variant="label" color="tertiary">
+        {t("editor.leapMonthRule")}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListSeparator } from "@/components/ui/ListRow";
+import { Spinner } from "@/components/ui/Spinner";
+import { StorageNotice } from "@/components/ui/StorageNotice";
+import { useContentPadding } from "@/hooks/useContentPadding";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useLoadedStore } from "@/hooks/useLoadedStore";
+import { hasReminder } from "@/lib/events/lunarEvent";
+import { listNextEventOccasions } from "@/lib/events/upcomingOccasions";
+import { useEventStore } from "@/stores/eventStore";
+
+import { EventRow } from "./EventRow";
+import { openEventEditor } from "./openEventEditor";
+import { ReminderErrorNotice } from "./ReminderErrorNotice";
+
+export function EventList(): ReactNode {
+  const { t } = useTranslation("events");
+  const contentPadding = useContentPadding();
+  const currentDate = useCurrentTime().date;
+  const store = useLoadedStore(useEventStore);
+  const addAction = { label: t("add"), onPress: openEventEditor };
+  return (
+    <FlashList
+      data={listNextEventOccasions(store.items, currentDate)}
+      keyExtractor={(occasion) => occasion.id}
+      renderItem={({ item }) => <EventRow occasion={item} currentDate={currentDate} />}
+      ItemSeparatorComponent={ListSeparator}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {store.status === "loading" ? <Spinner /> : <StorageNotice state={store} />}
+          {store.items.some(hasReminder) && <ReminderErrorNotice />}
+          {store.items.length > 0 && <Button variant="tinted" {...addAction} />}
+        </View>
+      }
+      ListEmptyComponent={
+        store.status === "ready" ? (
+          <EmptyState icon="flower-outline" title={t("empty.title")} message={t("empty.message")} action={addAction} />
+        ) : null
+      }
+      contentContainerStyle={contentPadding}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { openDay } from "@/components/today/openDay";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { TextLink } from "@/components/ui/TextLink";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useLoadedStore } from "@/hooks/useLoadedStore";
+import { getOccasionKey } from "@/lib/events/occasions";
+import { listUpcomingOccasions } from "@/lib/events/upcomingOccasions";
+import { useEventStore } from "@/stores/eventStore";
+
+import { openEventEditor } from "./openEventEditor";
+import { useOccasionText } from "./useOccasionText";
+
+/** Renders only when `date` is the current date, because "tomorrow" would be ambiguous on another day's page. */
+export function UpcomingSection({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation("events");
+  const { formatWeekdayDate } = useFormatters();
+  const { formatTitle, formatCountdown } = useOccasionText();
+  const events = useLoadedStore(useEventStore).items;
+  const currentDate = useCurrentTime().date;
+  if (date !== currentDate) return null;
+  return (
+    <Section title={t("upcoming")} color="action">
+      {listUpcomingOccasions(events, date).map((occasion) => (
+        <ListRow
+          key={getOccasionKey(occasion)}
+          title={formatTitle(occasion)}
+          subtitle={formatWeekdayDate(occasion.date)}
+          trailing={
+            <Text variant="labelStrong" color="lunar" className="max-w-[40%] text-right">
+              {formatCountdown(date, occasion.date)}
+            </Text>
+          }
+          onPress={() => openDay(occasion.date)}
+        />
+      ))}
+      <TextLink label={t("add")} onPress={openEventEditor} />
+    </Section>
+  );
+}

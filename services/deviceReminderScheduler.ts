@@ -1,0 +1,90 @@
+import * as Notifications from "expo-notifications";
+import { Linking, Platform } from "react-native";
+
+import { parseSolarDate } from "@/lib/calendar/solarDate";
+
+import type { Reminder, ReminderScheduler } from "./reminderScheduler";
+
+const ANDROID_CHANNEL_ID = "reminders";
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+/** Reads `status`, because on Android `granted` ignores the system's switch for the app's notifications. */
+function isGranted({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === "granted";
+}
+
+/**
+ * iOS matches a calendar trigger against the wall clock at delivery. Android has no such trigger that fires once, so
+ * it gets an instant, for which the `Date` constructor applies the UTC offset in force on that date.
+ */
+function createTrigger({ triggerDate, triggerTime }: Reminder): Notifications.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+  const { year, month, day } = parseSolarDate(triggerDate);
+  const [hour, minute] = triggerTime.split(":").map(Number);
+  return Platform.OS === "ios"
+    ? { type: CALENDAR, year, month, day, hour, minute }
+    : { type: DATE, date: new Date(year, month - 1, day, hour, minute), channelId: ANDROID_CHANNEL_ID };
+}
+
+/** A request replaces the pending one with its identifier, so a run that is interrupted loses no current reminder. */
+async function replacePendingRequests(reminders: Reminder[], channelName: string): Promise<void> {
+  if (Platform.OS === "android") {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, { name: channelName, importance });
+  }
+
+  // Cancelling comes first, so that the pending count never exceeds the iOS limit.
+  const reminderIds = new Set(reminders.map((reminder) => reminder.id));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!reminderIds.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+
+  for (const reminder of reminders) {
+    const { id, title, body, targetDate } = reminder;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { targetDate } },
+      trigger: createTrigger(reminder),
+    });
+  }
+}
+
+function subscribeToTaps(onTap: (targetDate: string) => void): () => void {
+  function handleResponse({ notification }: Notifications.NotificationResponse): void {
+    // The native side keeps the last response, and would report it again to the next subscriber.
+    Notifications.clearLastNotificationResponse();
+    const targetDate = notification.request.content.data?.targetDate;
+    if (typeof targetDate === "string") onTap(targetDate);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+/** Schedules local notifications only: no push token is ever requested. */
+export function createDeviceReminderScheduler(): ReminderScheduler {
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  let lastReplacement = Promise.resolve();
+
+  return {
+    hasPermission: () => Notifications.getPermissionsAsync().then(isGranted),
+    requestPermission: () =>
+      Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }).then(isGranted),
+    openSystemSettings: () => Linking.openSettings(),
+    replaceReminders: (reminders, channelName) => {
+      lastReplacement = Promise.allSettled([lastReplacement]).then(() =>
+        replacePendingRequests(reminders, channelName),
+      );
+      return lastReplacement;
+    },
+    subscribeToTaps,
+  };
+}
