@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,15 +8,12 @@ import { RegionSwitch } from "@/components/dreams/RegionSwitch";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/TextField";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
-import { getDreamEntries } from "@/lib/dreams/dreamEntries";
-import { buildDreamIndex } from "@/lib/dreams/dreamSearch";
 import { normalizeText } from "@/lib/text/folding";
 
 const SEARCH_DEBOUNCE_MS = 200;
 
 export default function DreamsScreen(): ReactNode {
   const { t } = useTranslation("dreams");
-  const index = useMemo(() => buildDreamIndex(getDreamEntries()), []);
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(normalizeText(searchText), SEARCH_DEBOUNCE_MS);
   return (
@@ -25,7 +22,7 @@ export default function DreamsScreen(): ReactNode {
         <SearchField label={t("search")} value={searchText} onChangeText={setSearchText} />
         <RegionSwitch />
       </View>
-      {query === "" ? <DreamCategories /> : <DreamResults index={index} query={query} onChangeQuery={setSearchText} />}
+      {query === "" ? <DreamCategories /> : <DreamResults query={query} onChangeQuery={setSearchText} />}
     </ScreenFrame>
   );
 }

@@ -4,18 +4,18 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { ScreenScrollView } from "@/components/ui/Screen";
-import { type DreamIndex, MAX_QUERY_LENGTH, searchDreams } from "@/lib/dreams/dreamSearch";
+import { getDreamEntries } from "@/lib/dreams/dreamEntries";
+import { MAX_QUERY_LENGTH, searchDreams } from "@/lib/dreams/dreamSearch";
 
 import { DreamList } from "./DreamList";
 
 interface DreamResultsProps {
-  index: DreamIndex;
   query: string;
   onChangeQuery: (query: string) => void;
 }
 
 /** Memoized, so that a keystroke repeats no search before the debounced `query` changes. */
-export const DreamResults = memo(function DreamResults({ index, query, onChangeQuery }: DreamResultsProps): ReactNode {
+export const DreamResults = memo(function DreamResults({ query, onChangeQuery }: DreamResultsProps): ReactNode {
   const { t } = useTranslation("dreams");
   if (query.length > MAX_QUERY_LENGTH) {
     return (
@@ -25,7 +25,7 @@ export const DreamResults = memo(function DreamResults({ index, query, onChangeQ
     );
   }
 
-  const entries = searchDreams(index, query);
+  const entries = searchDreams(getDreamEntries(), query);
   if (entries.length === 0) {
     return (
       <ScreenScrollView>

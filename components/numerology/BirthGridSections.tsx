@@ -12,7 +12,7 @@ import { computeBirthGrid } from "@/lib/numerology/birthGrid";
 
 import { ARROW_STYLES, BirthGridChart } from "./BirthGridChart";
 
-/** The grid, then the meaning of each arrow and of each missing digit. A date has at most 8 digits, so one is always missing. */
+/** The grid, then the meaning of each arrow and of each missing digit. */
 export function BirthGridSections({ birthDate }: { birthDate: SolarDate }): ReactNode {
   const { t } = useTranslation("numerology");
   const grid = computeBirthGrid(birthDate);
@@ -45,6 +45,7 @@ export function BirthGridSections({ birthDate }: { birthDate: SolarDate }): Reac
             key={digit}
             title={t(`missingDigits.${digit}.name`)}
             body={t(`missingDigits.${digit}.meaning`)}
+            badge={<Chip label={t("grid.missingDigit", { digit })} color="numerology" />}
           />
         ))}
       </Section>

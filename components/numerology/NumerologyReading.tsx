@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Disclaimer } from "@/components/ui/Disclaimer";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { parseSolarDate } from "@/lib/calendar/solarDate";
 import { isFullNameTooLong } from "@/lib/numerology/nameNumbers";
@@ -27,6 +28,11 @@ const DateSections = memo(function DateSections({ birthDate }: { birthDate: stri
 /** Shows every number that the inputs allow, and says what the others need. */
 export function NumerologyReading({ fullName, birthDate }: { fullName: string; birthDate: string | null }): ReactNode {
   const { t } = useTranslation("numerology");
+  if (fullName.trim() === "" && birthDate === null) {
+    return (
+      <EmptyState icon="keypad-outline" color="numerology" title={t("empty.title")} message={t("empty.message")} />
+    );
+  }
   return (
     <>
       {birthDate === null ? (

@@ -18,8 +18,8 @@ export function PersonalYearSection({ birthDate }: { birthDate: SolarDate }): Re
   return (
     <Section title={t("sections.personalYear")} color="numerology">
       <NumberCard
-        name={t("personalYear.name", { year })}
-        subtitle={t("personalYear.role")}
+        name={t("personalYear.name")}
+        subtitle={t("personalYear.role", { year })}
         meaning={t(`personalYear.meanings.${personalYear.value}`)}
         method={t("personalYear.method")}
         total={personalYear}

@@ -21,7 +21,7 @@ export function PinnacleSection({ birthDate }: { birthDate: SolarDate }): ReactN
       {pinnacles.peaks.map((peak, index) => (
         <NumberCard
           key={index}
-          name={t("pinnacle.name", { position: index + 1 })}
+          name={t(`pinnacle.names.${toNumberKey(index + 1)}`)}
           subtitle={t("pinnacle.role", { age: peak.age, year: peak.calendarYear })}
           meaning={t(`pinnacle.meanings.${peak.value}`)}
           method={t(`pinnacle.methods.${toNumberKey(index + 1)}`)}

@@ -1,7 +1,7 @@
 import type { RulingNumber } from "@/lib/numerology/dateNumbers";
 import { type Reduction, splitDigits } from "@/lib/numerology/reduction";
 
-/** Returns one equation for each step, such as "8 + 2 + 11 = 21" and "2 + 1 = 3", or only the value when there is no step. */
+/** Returns an equation for each step ("8 + 2 + 11 = 21", "2 + 1 = 3"), or only the value when nothing is added. */
 export function formatEquations({ terms, sums, value }: Reduction): string[] {
   const equations = sums
     .map((sum, index) => ({ sum, addends: index === 0 ? terms : splitDigits(sums[index - 1]) }))

@@ -20,8 +20,3 @@ captureScreen("numerology-working", {
     }
   },
 });
-captureScreen("numerology-pinnacles", {
-  url,
-  records: createRecords("Đặng Thúy Vy", "1994-05-05"),
-  prepareScreen: (page, t) => page.getByText(t("disclaimer")).last().scrollIntoViewIfNeeded(),
-});

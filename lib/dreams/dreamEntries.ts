@@ -1,3 +1,5 @@
+import type { SearchPhrase } from "./searchPhrase";
+
 /** In display order: the subjects that people look up most come first. */
 export const DREAM_CATEGORIES = [
   "snakes",
@@ -15,7 +17,7 @@ export const DREAM_CATEGORIES = [
   "belongings",
   "travel",
 ] as const;
-export type DreamCategory = (typeof DREAM_CATEGORIES)[number];
+type DreamCategory = (typeof DREAM_CATEGORIES)[number];
 
 export const DREAM_REGIONS = ["north", "south"] as const;
 export type DreamRegion = (typeof DREAM_REGIONS)[number];
@@ -32,11 +34,11 @@ export interface DreamEntry {
   south: string;
   en: string;
   zh: string;
-  /** Further search terms in any language. They are never displayed. */
-  synonyms: string[];
+  /** The headwords and synonyms between bars, such as "| rắn | snake | 蛇 |", so matching is a substring search. */
+  terms: SearchPhrase;
 }
 
 /** Returns the dictionary, ordered by category. The table loads on the first call. */
 export function getDreamEntries(): DreamEntry[] {
-  return require("@/data/dreams.json");
+  return require("@/data/generated/dreams.json");
 }

@@ -1,13 +1,12 @@
 import fc from "fast-check";
 
 import { getDreamEntries } from "./dreamEntries";
-import { buildDreamIndex, searchDreams } from "./dreamSearch";
+import { searchDreams } from "./dreamSearch";
 
 const entries = getDreamEntries();
-const index = buildDreamIndex(entries);
 
 function searchKeys(query: string) {
-  return searchDreams(index, query).map(({ key }) => key);
+  return searchDreams(entries, query).map(({ key }) => key);
 }
 
 describe("searchDreams", () => {
@@ -42,6 +41,8 @@ describe("searchDreams", () => {
     ["a synonym", "quan tài", "coffin"],
     ["an English plural", "snakes", "snake"],
     ["full-width letters", "ｓｎａｋｅ", "snake"],
+    ["extra Vietnamese words", "rắn cắn vào chân", "snakeBite"],
+    ["extra Chinese words", "很久以前的亲人", "lateRelative"],
     ["part of a Chinese headword", "蛇咬", "snakeBite"],
   ])("finds an entry from a query with %s", (_, query, expected) => {
     expect(searchKeys(query)[0]).toBe(expected);

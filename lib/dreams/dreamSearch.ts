@@ -2,30 +2,12 @@ import type { DreamEntry } from "./dreamEntries";
 import { createPhrase, removeStopWords, type SearchPhrase, splitWords } from "./searchPhrase";
 
 /** In UTF-16 code units. The cost of a search grows with the length of the query. */
-export const MAX_QUERY_LENGTH = 200;
-
-/** The longest term that is looked for inside a sentence, in words. */
-const MAX_EMBEDDED_TERM_WORD_COUNT = 3;
-
-interface IndexedEntry {
-  entry: DreamEntry;
-  /** Every term of the entry between bars, such as "| rắn | snake | 蛇 |", so that each test is a substring search. */
-  terms: SearchPhrase;
-}
-
-export type DreamIndex = IndexedEntry[];
+export const MAX_QUERY_LENGTH = 100;
 
 type Matcher = (terms: SearchPhrase) => boolean;
 
-export function buildDreamIndex(entries: DreamEntry[]): DreamIndex {
-  return entries.map((entry) => {
-    const terms = [entry.north, entry.south, entry.en, entry.zh, ...entry.synonyms];
-    return { entry, terms: createPhrase(`| ${terms.join(" | ")} |`) };
-  });
-}
-
-/** Returns the entries that match `query` in either region or any language, best first. Ties keep the index order. */
-export function searchDreams(index: DreamIndex, query: string): DreamEntry[] {
+/** Returns the entries that match `query` in either region or any language, best first. Ties keep their order. */
+export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[] {
   const words = splitWords(query);
   const subjectWords = removeStopWords(words);
   const matchers = [
@@ -34,15 +16,15 @@ export function searchDreams(index: DreamIndex, query: string): DreamEntry[] {
     ...createSentenceMatchers(subjectWords),
   ];
 
-  const candidates = findCandidates(index, words);
+  const candidates = findCandidates(entries, words);
   const matches = matchers.flatMap((isMatch) => candidates.filter(({ terms }) => isMatch(terms)));
-  return [...new Set(matches)].map(({ entry }) => entry);
+  return [...new Set(matches)];
 }
 
 /** Every matcher needs a word of the entry to start with a word of the query, so one pass discards most entries. */
-function findCandidates(index: DreamIndex, words: string[]): IndexedEntry[] {
+function findCandidates(entries: DreamEntry[], words: string[]): DreamEntry[] {
   const prefixes = words.map((word) => ` ${createPhrase(word).folded}`);
-  return index.filter(({ terms }) => prefixes.some((prefix) => terms.folded.includes(prefix)));
+  return entries.filter(({ terms }) => prefixes.some((prefix) => terms.folded.includes(prefix)));
 }
 
 /** Typed diacritics tell "chó" (dog) from "chợ" (market); "cho" may mean either. */
@@ -70,14 +52,26 @@ function createPhraseMatchers(words: string[]): Matcher[] {
   ];
 }
 
-/** Matches the terms that occur inside a sentence, longest first: "rắn bò dưới sông" contains "rắn" and "sông". */
+/** Returns each run of `wordCount` consecutive words, with a space at both ends. */
+function listWordRuns(words: string[], wordCount: number): string[] {
+  return words.slice(wordCount - 1).map((_, index) => ` ${words.slice(index, index + wordCount).join(" ")} `);
+}
+
+/** Finds the subjects inside a sentence, longest first: "rắn cắn vào chân" gives "bị rắn cắn", then "rắn". */
 function createSentenceMatchers(words: string[]): Matcher[] {
+  if (words.length < 2) return [];
   const typedForm = getTypedForm(createPhrase(words.join(" ")));
-  const matchers: Matcher[] = [];
-  for (let wordCount = Math.min(words.length - 1, MAX_EMBEDDED_TERM_WORD_COUNT); wordCount > 0; wordCount--) {
-    const wordRuns = words.slice(wordCount - 1).map((_, startIndex) => words.slice(startIndex, startIndex + wordCount));
-    const embeddedTerms = new Set(wordRuns.map((wordRun) => ` ${wordRun.join(" ")} `));
-    matchers.push((terms) => terms[typedForm].split("|").some((term) => embeddedTerms.has(term)));
+  const wordPairs = listWordRuns(words, 2);
+
+  function createWholeTermMatcher(wordCount: number): Matcher {
+    const wordRuns = new Set(listWordRuns(words, wordCount));
+    return (terms) => terms[typedForm].split("|").some((term) => wordRuns.has(term));
   }
-  return matchers;
+
+  return [
+    createWholeTermMatcher(3),
+    createWholeTermMatcher(2),
+    (terms) => wordPairs.some((wordPair) => terms[typedForm].includes(wordPair)),
+    createWholeTermMatcher(1),
+  ];
 }

@@ -20,7 +20,7 @@ export interface DateFieldReduction extends Reduction {
   field: keyof SolarDate;
 }
 
-export interface LifePath extends Reduction<DigitOrMasterNumber> {
+interface LifePath extends Reduction<DigitOrMasterNumber> {
   /** The reductions whose values are `terms`. */
   fields: DateFieldReduction[];
 }

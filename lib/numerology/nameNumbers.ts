@@ -19,7 +19,7 @@ export interface NameNumber extends Reduction<DigitOrMasterNumber> {
 }
 
 /** A number is null when the name has none of its letters: "Ng" has no vowel, and "王明" no Latin letter. */
-export type NameNumbers = Record<NameNumberId, NameNumber | null>;
+type NameNumbers = Record<NameNumberId, NameNumber | null>;
 
 type LetterPredicate = (word: string, index: number) => boolean;
 

@@ -9,7 +9,7 @@ const YEARS_BETWEEN_PEAKS = 9;
 /** Only the third and fourth pinnacles keep these. */
 const LATE_STOP_VALUES = [10, 11] as const;
 
-export interface Pinnacle extends Reduction<Digit | (typeof LATE_STOP_VALUES)[number]> {
+interface Pinnacle extends Reduction<Digit | (typeof LATE_STOP_VALUES)[number]> {
   /** The reductions whose values are `terms`. Empty for the third pinnacle, which adds the first two. */
   fields: DateFieldReduction[];
   /** Completed years of age, not the lunar age. */

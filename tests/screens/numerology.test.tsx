@@ -67,7 +67,7 @@ describe("date numbers", () => {
 
   test("explain every missing digit", async () => {
     await renderWithProfile();
-    const digits = screen.getAllByText(/^Thiếu số/).map((heading) => heading.props.children.match(/\d/)[0]);
+    const digits = screen.getAllByText(/^Thiếu số/).map((chip) => chip.props.children.match(/\d/)[0]);
     expect(digits).toEqual(["3", "5", "6", "7", "8"]);
   });
 
@@ -79,7 +79,7 @@ describe("date numbers", () => {
 
   test("take the personal year from the device clock", async () => {
     await renderWithProfile({ birthDate: "1990-05-01" }, { now: "2017-06-01T03:00:00Z" });
-    expect(screen.getByLabelText("Năm cá nhân 2017: 7")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Năm cá nhân: 7")).toBeOnTheScreen();
   });
 
   test("include the four pinnacles", async () => {
