@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ProfileLimitGuard } from "@/components/premium/ProfileLimitGuard";
 import { ProfileForm } from "@/components/profiles/editor/ProfileForm";
 import { ProfileLoadBoundary } from "@/components/profiles/ProfileLoadBoundary";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -16,7 +17,9 @@ export default function ProfileEditorRoute(): ReactNode {
   return (
     <Screen title={t(isNew ? "editor.createTitle" : "editor.editTitle")}>
       {isNew || profile ? (
-        <ProfileForm key={id} profile={profile} />
+        <ProfileLimitGuard key={id} profile={profile}>
+          <ProfileForm profile={profile} />
+        </ProfileLimitGuard>
       ) : (
         <ProfileLoadBoundary>
           <EmptyState

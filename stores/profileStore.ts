@@ -5,11 +5,15 @@ import zoneIds from "@/data/generated/zoneIds.json";
 import { GENDERS } from "@/lib/birth/birthData";
 import { MAX_OFFSET_MINUTES, MIN_OFFSET_MINUTES, TIME_PATTERN } from "@/lib/birth/birthTime";
 import { findDateError } from "@/lib/calendar/solarDate";
+import { isPremiumActive } from "@/lib/premium/entitlement";
+import { canWriteProfile, ProfileLimitError } from "@/lib/premium/profileLimit";
 import type { ProfileFields } from "@/lib/profiles/profileFields";
 import { findNameError } from "@/lib/profiles/profileName";
 
 import { computeInputHash, removeCachedCharts } from "./chartCacheStore";
+import { useEntitlementStore } from "./entitlementStore";
 import { createCollectionStore } from "./storage/collectionStore";
+import { waitUntilLoaded } from "./storage/loadState";
 
 export interface Profile extends ProfileFields {
   id: string;
@@ -54,8 +58,20 @@ function hasBirthDataChanged(profile: Profile): boolean {
   return storedProfile !== undefined && computeInputHash(storedProfile) !== computeInputHash(profile);
 }
 
-/** Rejects when the storage fails. The cache goes first, so that a failure leaves the stored profile unchanged. */
+/** Applies the tier in effect at `profile.updatedAt`, which is the time of the write. */
+async function assertWithinProfileLimit(profile: Profile): Promise<void> {
+  await Promise.all([waitUntilLoaded(useProfileStore.getState), useEntitlementStore.getState().load()]);
+  const isPremium = isPremiumActive(useEntitlementStore.getState().value, Date.parse(profile.updatedAt));
+  const { items } = useProfileStore.getState();
+  if (!canWriteProfile(items, isPremium, profile.id)) throw new ProfileLimitError(profile.id);
+}
+
+/**
+ * Rejects when the storage fails, and with `ProfileLimitError` beyond the free tier's limit.
+ * The cache goes first, so that a failure leaves the stored profile unchanged.
+ */
 export async function saveProfile(profile: Profile): Promise<void> {
+  await assertWithinProfileLimit(profile);
   if (hasBirthDataChanged(profile)) await removeCachedCharts(profile.id);
   await useProfileStore.getState().save(profile);
 }

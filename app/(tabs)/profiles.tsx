@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdBanner } from "@/components/ads/AdBanner";
 import { CreateProfilePrompt } from "@/components/profiles/CreateProfilePrompt";
 import { ProfileList } from "@/components/profiles/ProfileList";
 import { IconButton } from "@/components/ui/IconButton";
@@ -23,6 +24,7 @@ export default function ProfilesRoute(): ReactNode {
       ) : (
         <ScreenScrollView>
           <CreateProfilePrompt />
+          <AdBanner placement="profiles" />
         </ScreenScrollView>
       )}
     </ScreenFrame>

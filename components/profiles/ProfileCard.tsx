@@ -6,6 +6,7 @@ import { HubRow } from "@/components/ui/HubRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { LOOKUP_GRADIENTS } from "@/constants/colors";
+import { useCanWriteProfile } from "@/hooks/useCanWriteProfile";
 import { convertDateToDayNumber } from "@/lib/calendar/solarDate";
 import { getNameInitial } from "@/lib/profiles/profileName";
 import type { Profile } from "@/stores/profileStore";
@@ -22,8 +23,9 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ profile, onDelete }: ProfileCardProps): ReactNode {
-  const { t } = useTranslation("profiles");
+  const { t } = useTranslation(["profiles", "premium"]);
   const { id, name, birthDate } = profile;
+  const isEditable = useCanWriteProfile(id);
   const gradientName = GRADIENT_NAMES[convertDateToDayNumber(birthDate) % GRADIENT_NAMES.length];
   const openEditor = (): void => openProfileEditor(id);
   return (
@@ -39,7 +41,12 @@ export function ProfileCard({ profile, onDelete }: ProfileCardProps): ReactNode 
       onPress={openEditor}
       actions={
         <View className="pr-1">
-          <IconButton icon="create-outline" color="secondary" label={t("edit", { name })} onPress={openEditor} />
+          <IconButton
+            icon={isEditable ? "create-outline" : "lock-closed-outline"}
+            color="secondary"
+            label={t(isEditable ? "edit" : "premium:profileLimit.viewOnlyLabel", { name })}
+            onPress={openEditor}
+          />
           <IconButton
             icon="trash-outline"
             color="tertiary"

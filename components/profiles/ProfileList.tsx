@@ -3,6 +3,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AdBanner } from "@/components/ads/AdBanner";
+import { ProfileLimitNotice } from "@/components/premium/ProfileLimitNotice";
+import { useAddProfile } from "@/components/premium/useAddProfile";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ListSeparator } from "@/components/ui/ListRow";
@@ -12,13 +15,13 @@ import { SearchField } from "@/components/ui/TextField";
 import { useContentPadding } from "@/hooks/useContentPadding";
 import { deleteProfile, type Profile, useProfileStore } from "@/stores/profileStore";
 
-import { openProfileEditor } from "./openProfileEditor";
 import { ProfileCard } from "./ProfileCard";
 import { NoMatchingProfile, useProfileSearch } from "./ProfileSearch";
 
 export function ProfileList(): ReactNode {
   const { t } = useTranslation(["profiles", "common"]);
   const profileState = useProfileStore();
+  const addProfile = useAddProfile();
   const { isSearchable, matches, fieldProps } = useProfileSearch(profileState.items);
   const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
   return (
@@ -31,15 +34,19 @@ export function ProfileList(): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <StorageNotice state={profileState} />
-            <Button variant="tinted" icon="add" label={t("add")} onPress={openProfileEditor} />
+            <ProfileLimitNotice />
+            <Button variant="tinted" icon="add" label={t("add")} onPress={addProfile} />
             {isSearchable && <SearchField {...fieldProps} />}
           </View>
         }
         ListEmptyComponent={NoMatchingProfile}
         ListFooterComponent={
-          <Text variant="label" color="tertiary" className="pt-4 text-center">
-            {t("list.storedLocally")}
-          </Text>
+          <View className="gap-3 pt-4">
+            <Text variant="label" color="tertiary" className="text-center">
+              {t("list.storedLocally")}
+            </Text>
+            <AdBanner placement="profiles" />
+          </View>
         }
         contentContainerStyle={useContentPadding()}
         keyboardShouldPersistTaps="handled"

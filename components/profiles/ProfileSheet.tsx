@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAddProfile } from "@/components/premium/useAddProfile";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { ListSeparator } from "@/components/ui/ListRow";
@@ -9,7 +10,6 @@ import { SearchField } from "@/components/ui/TextField";
 import { useProfiles } from "@/hooks/useProfiles";
 import type { Profile } from "@/stores/profileStore";
 
-import { openProfileEditor } from "./openProfileEditor";
 import { NoMatchingProfile, useProfileSearch } from "./ProfileSearch";
 import { RadioRow } from "./RadioRow";
 import { useProfileSummary } from "./useProfileSummary";
@@ -36,6 +36,7 @@ function ProfileOption({ profile, ...rowProps }: ProfileOptionProps): ReactNode 
 export function ProfileSheet(props: ProfileChoiceProps & { title: string; onClose: () => void }): ReactNode {
   const { title, profileId, excludedId, onSelect, onSelectNone, onClose } = props;
   const { t } = useTranslation("profiles");
+  const addProfile = useAddProfile();
   const { isSearchable, matches, fieldProps } = useProfileSearch(useProfiles());
   const profiles = matches.filter((profile) => profile.id !== excludedId);
 
@@ -67,7 +68,7 @@ export function ProfileSheet(props: ProfileChoiceProps & { title: string; onClos
       ) : (
         profiles.map((profile) => <ProfileOption key={profile.id} {...getOptionProps(profile)} />)
       )}
-      <Button variant="tinted" icon="add" label={t("add")} onPress={() => closeAndRun(openProfileEditor)} />
+      <Button variant="tinted" icon="add" label={t("add")} onPress={() => closeAndRun(addProfile)} />
     </BottomSheet>
   );
 }

@@ -1,8 +1,10 @@
 import { searchBirthplace, typeBirthDate } from "../browser/profileEditor";
-import { SAMPLE_PROFILE_RECORDS as records, SAMPLE_PROFILES } from "../sampleProfiles";
+import { buildPremiumRecords } from "../fakes/premiumRecords";
+import { SAMPLE_PROFILE_RECORDS, SAMPLE_PROFILES } from "../sampleProfiles";
 import { captureScreen } from "./captureScreen";
 
 const [hanoiProfile, saigonProfile, sanJoseProfile, hueProfile] = SAMPLE_PROFILES;
+const records = { ...SAMPLE_PROFILE_RECORDS, ...buildPremiumRecords() };
 
 captureScreen("profiles-empty", { url: "/profiles" });
 captureScreen("profiles-list", { url: "/profiles", records });

@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 
+import { openPremium } from "@/components/premium/openPremium";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { ProfileLimitError } from "@/lib/premium/profileLimit";
 import type { ProfileFields } from "@/lib/profiles/profileFields";
 import { useServices } from "@/providers/ServicesContext";
 import { type Profile, saveProfile, selectProfile } from "@/stores/profileStore";
@@ -22,9 +24,15 @@ export function useProfileSave(storedProfile: Profile | null): ProfileSave {
 
   const { run, isRunning, hasFailed } = useAsyncAction(async (fields: ProfileFields) => {
     const updatedAt = new Date(clock.getNowMillis()).toISOString();
-    await saveProfile({ ...fields, id, createdAt: storedProfile?.createdAt ?? updatedAt, updatedAt });
-    if (storedProfile === null) selectProfile(id);
-    setIsSaved(true);
+    try {
+      await saveProfile({ ...fields, id, createdAt: storedProfile?.createdAt ?? updatedAt, updatedAt });
+      if (storedProfile === null) selectProfile(id);
+      setIsSaved(true);
+    } catch (error) {
+      if (!(error instanceof ProfileLimitError)) throw error;
+      // Premium ended while the editor was open. The form stays beneath, to be saved after a purchase.
+      openPremium();
+    }
   });
 
   // Navigation waits for the render that turns off the editor's `UnsavedChangesGuard`.
