@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/Icon";
 import { ReadingCard } from "@/components/ui/ReadingCard";
 import { Screen } from "@/components/ui/Screen";
+import { PLATFORM_STORE } from "@/services/platformStore";
 
 const TOPICS = [
   { id: "device", icon: "phone-portrait-outline" },
@@ -23,7 +24,7 @@ export default function PrivacyRoute(): ReactNode {
           key={id}
           leading={<Icon name={icon} color="profiles" />}
           title={t(`privacy.topics.${id}.title`)}
-          body={t(`privacy.topics.${id}.body`)}
+          body={t(`privacy.topics.${id}.body`, { store: PLATFORM_STORE.name })}
         />
       ))}
     </Screen>

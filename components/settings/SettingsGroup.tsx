@@ -31,7 +31,11 @@ export function SettingsRow({ icon, title, value, onPress }: SettingsRowProps): 
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-2">
       <Icon name={icon} color="profiles" />
       <RowText title={title} />
-      {value !== undefined && <Text color="tertiary">{value}</Text>}
+      {value !== undefined && (
+        <Text color="tertiary" className="max-w-[50%] text-right">
+          {value}
+        </Text>
+      )}
       {onPress && <RowChevron />}
     </View>
   );
