@@ -73,7 +73,7 @@ export function CastSummary({ lines, interpretation }: CastSummaryProps): ReactN
         <HexagramColumn termId="primary" lines={lines} />
         {changed && (
           <>
-            <View className="pt-20">
+            <View className="justify-center">
               <Icon name="arrow-forward" size={16} color="tertiary" />
             </View>
             <HexagramColumn termId="changed" lines={changed.lines} />

@@ -1,6 +1,6 @@
-import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
 import { expect } from "@playwright/test";
 
+import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
 
 import { test } from "../browser/fixtures";
 

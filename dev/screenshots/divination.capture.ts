@@ -1,6 +1,6 @@
-import { SAVED_CAST as cast, SAVED_SPREAD as spread } from "@/tests/support/readings";
 import type { Page } from "@playwright/test";
 
+import { SAVED_CAST as cast, SAVED_SPREAD as spread } from "@/tests/support/readings";
 
 import { captureScreen } from "./captureScreen";
 

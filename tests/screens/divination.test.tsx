@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 
+import { mockListLayout } from "@/tests/support/listLayout";
 import { createScriptedRandomBytes } from "@/tests/support/randomBytes";
 import { renderApp } from "@/tests/support/renderApp";
 import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
@@ -14,6 +15,8 @@ function renderWithBytes(url, bytes) {
   const randomSource = { getRandomBytes: createScriptedRandomBytes(bytes), createUuid: () => "reading-1" };
   return renderApp(url, { services: { randomSource } });
 }
+
+beforeEach(mockListLayout);
 
 describe("I Ching", () => {
   async function castHexagram(lines) {
