@@ -60,17 +60,20 @@ export interface DayAlmanac {
 
 export type DepartureSpiritId = keyof DayAlmanac["departureDirections"];
 
-/** @throws RangeError when `date` is not a `YYYY-MM-DD` date in 1900–2100. */
-export function computeDayAlmanac(date: string): DayAlmanac {
-  assertSupportedDate(date);
-  const calendarDay = createCalendarDay(date);
-  const { dayNumber, lunarDate, solarTerm } = calendarDay;
+interface RatedDay extends Pick<DayAlmanac, "stemBranch" | "officer" | "deity" | "score" | "rating"> {
+  stars: ReturnType<typeof findDayStars>;
+  tabooDays: ReturnType<typeof findTabooDays>;
+  breakdown: ScoreBreakdown;
+}
+
+/** Computes only the score and the facts behind it, for a caller that needs no activities, hours or festivals. */
+export function rateDay(calendarDay: CalendarDay): RatedDay {
+  const { lunarDate, solarTerm } = calendarDay;
   const stemBranch = getStemBranches(calendarDay);
-  const dayCycleIndex = getCycleIndex(stemBranch.day);
 
   const officer = getOfficerIndex(stemBranch.day.branch, solarTerm.index);
   const deity = getDeityIndex(stemBranch.day.branch, stemBranch.month.branch);
-  const stars = findDayStars(lunarDate.month, dayCycleIndex);
+  const stars = findDayStars(lunarDate.month, getCycleIndex(stemBranch.day));
   const tabooDays = findTabooDays(calendarDay);
 
   const { score, breakdown } = computeDayScore({
@@ -79,7 +82,16 @@ export function computeDayAlmanac(date: string): DayAlmanac {
     stars,
     isTabooDay: tabooDays.length > 0,
   });
-  const rating = getScoreRating(score);
+  return { stemBranch, officer, deity, stars, tabooDays, score, breakdown, rating: getScoreRating(score) };
+}
+
+/** @throws RangeError when `date` is not a `YYYY-MM-DD` date in 1900–2100. */
+export function computeDayAlmanac(date: string): DayAlmanac {
+  assertSupportedDate(date);
+  const calendarDay = createCalendarDay(date);
+  const { dayNumber, lunarDate, solarTerm } = calendarDay;
+  const { stemBranch, officer, deity, stars, tabooDays, score, breakdown, rating } = rateDay(calendarDay);
+  const dayCycleIndex = getCycleIndex(stemBranch.day);
   const { favours, avoids } = resolveActivities([OFFICERS[officer], ...stars, ...tabooDays], rating);
 
   return {
