@@ -30,6 +30,13 @@ describe.each(["apple", "android"])("%s autolinking", (platform) => {
     return readFileSync(CLASS_PATH_RESOLVERS[platform](linkedPackage), "utf8");
   }
 
+  // On Android, its WorkManager dependency duplicates classes of react-native-android-widget's.
+  test("links expo-widgets only on Apple platforms", () => {
+    const isLinked = linkedPackages.some(({ packageName }) => packageName === "expo-widgets");
+
+    expect(isLinked).toBe(platform === "apple");
+  });
+
   test.each(LOCAL_MODULES)("registers $packageName as $moduleName", ({ packageName, moduleName }) => {
     expect(readLinkedClass(packageName)).toContain(`Name("${moduleName}")`);
   });

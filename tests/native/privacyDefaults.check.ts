@@ -24,13 +24,17 @@ describe("the Android project", () => {
     expect(excludedDomains).toEqual(expect.arrayContaining(["root", "file", "database", "sharedpref", "external"]));
   });
 
-  test("requests only the INTERNET and VIBRATE permissions", async () => {
+  test("requests only the INTERNET, RECEIVE_BOOT_COMPLETED and VIBRATE permissions", async () => {
     const { manifest } = await readAndroidManifest();
     const requestedPermissions = manifest["uses-permission"]
       .filter((element) => element.$["tools:node"] !== "remove")
       .map((element) => element.$["android:name"]);
 
-    expect(requestedPermissions).toEqual(["android.permission.INTERNET", "android.permission.VIBRATE"]);
+    expect(requestedPermissions).toEqual([
+      "android.permission.INTERNET",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.VIBRATE",
+    ]);
   });
 
   test.each(["READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW", "WRITE_EXTERNAL_STORAGE"])(
