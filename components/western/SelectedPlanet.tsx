@@ -45,7 +45,9 @@ export function SelectedPlanet<ChartAspect extends Aspect>(props: SelectedPlanet
       </View>
       <Text color="secondary">{description.body}</Text>
       {aspects.length === 0 && <Text color="tertiary">{t("aspects.noneForPlanet")}</Text>}
-      <AspectRows aspects={aspects} describeAspect={describeAspect} />
+      <View className="-mx-2 -mb-2 gap-2">
+        <AspectRows aspects={aspects} describeAspect={describeAspect} />
+      </View>
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import type { Profile } from "@/stores/profileStore";
 import { buildProfile } from "@/tests/support/profiles";
 import { MOON_INGRESS_BIRTH, POLAR_BIRTH, STELLIUM_BIRTH } from "@/tests/support/westernBirths";
 
+import { captureScreen } from "./captureScreen";
 import { clickWheelMarker } from "../browser/chartWheel";
 import { pickDate } from "../browser/dateField";
-import { captureScreen } from "./captureScreen";
 
 const NATAL_URL = "/charts?type=western";
 const TRANSITS_URL = `${NATAL_URL}&mode=transits`;

@@ -2,14 +2,14 @@ import { convertRadiansToLongitude, normalizeDegrees, RADIANS_PER_DEGREE } from 
 import { computeEarthOrientation } from "@/lib/astronomy/earthOrientation";
 import { assertSupportedInstant } from "@/lib/astronomy/timeScales";
 
-export interface Coordinates {
+interface Coordinates {
   /** Degrees north. */
   lat: number;
   /** Degrees east. */
   lon: number;
 }
 
-export type HouseSystem = "placidus" | "porphyry";
+type HouseSystem = "placidus" | "porphyry";
 
 export const HOUSE_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 export type HouseNumber = (typeof HOUSE_NUMBERS)[number];

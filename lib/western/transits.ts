@@ -11,7 +11,7 @@ export interface Transit extends Aspect {
   phase: "applying" | "separating";
 }
 
-export interface TransitChart {
+interface TransitChart {
   /** The transiting planets. Each `house` is the natal house that the planet passes through. */
   placements: Placements;
   /** Most significant first. */
