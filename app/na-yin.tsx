@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/Text";
 import { SearchField } from "@/components/ui/TextField";
 import { useContentPadding } from "@/hooks/useContentPadding";
 import { ELEMENTS } from "@/lib/calendar/elements";
-import { type NaYinEntry, searchNaYin } from "@/lib/household/naYinSearch";
+import { searchNaYin } from "@/lib/household/naYinSearch";
 
 function NaYinIntroduction(): ReactNode {
   const { t } = useTranslation("household");
@@ -30,22 +30,19 @@ function NaYinIntroduction(): ReactNode {
 export default function NaYinRoute(): ReactNode {
   const { t } = useTranslation(["household", "lookups"]);
   const contentPadding = useContentPadding();
-  const listRef = useRef<FlashListRef<NaYinEntry>>(null);
   const [query, setQuery] = useState("");
   const matches = searchNaYin(useNaYinEntries(), query);
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  // Each result set mounts its own list, which starts at the top. A mounted FlashList whose data shrinks can throw
+  // on a late layout event (https://github.com/Shopify/flash-list/issues/2291).
+  const listKey = matches.map(({ naYinIndex }) => naYinIndex).join();
 
   return (
     <ScreenFrame title={t("lookups:rows.naYin.title")}>
       <View className="px-4 pb-3">
-        <SearchField label={t("naYin.search")} value={query} onChangeText={changeQuery} />
+        <SearchField label={t("naYin.search")} value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        ref={listRef}
+        key={listKey}
         data={matches}
         keyExtractor={({ naYinIndex }) => String(naYinIndex)}
         renderItem={({ item }) => <NaYinCard entry={item} />}
@@ -58,7 +55,7 @@ export default function NaYinRoute(): ReactNode {
             color="naYin"
             title={t("naYin.emptyTitle")}
             message={t("naYin.emptyMessage")}
-            action={{ label: t("naYin.showAll"), onPress: () => changeQuery("") }}
+            action={{ label: t("naYin.showAll"), onPress: () => setQuery("") }}
           />
         }
         contentContainerStyle={contentPadding}
