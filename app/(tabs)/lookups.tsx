@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdBanner } from "@/components/ads/AdBanner";
 import { LookupRow } from "@/components/lookups/LookupRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -28,6 +29,7 @@ export default function LookupsRoute(): ReactNode {
         <LookupRow lookupId="numerology" />
         <LookupRow lookupId="dreams" />
       </Section>
+      <AdBanner placement="lookups" />
     </Screen>
   );
 }
