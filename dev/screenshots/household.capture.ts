@@ -1,5 +1,6 @@
-import { buildProfile } from "@/tests/support/profiles";
 import type { Page } from "@playwright/test";
+
+import { buildProfile } from "@/tests/support/profiles";
 
 import type { AppFixtures } from "../browser/fixtures";
 import { SAMPLE_PROFILE_RECORDS as records } from "../sampleProfiles";

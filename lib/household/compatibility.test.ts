@@ -54,7 +54,7 @@ describe("computeCompatibility", () => {
   });
 
   test.each([
-    ["harmonious", "no relation is bad", 1990, 1991],
+    ["harmonious", "no relation is bad", 1990, 1998],
     ["contrasting", "no relation is good", 1990, 1999],
     ["mixed", "good and bad relations hold", 1989, 1992],
   ])("returns the summary %s when %s", (expected, _, maleYear, femaleYear) => {
