@@ -34,7 +34,6 @@ export function ConversionResult({ date }: { date: string }): ReactNode {
           {t("converter.stemBranches", {
             day: formatStemBranch(stemBranch.day),
             month: formatStemBranch(stemBranch.month),
-            year: formatStemBranch(stemBranch.year),
           })}
         </Text>
         <ChipGroup className="pt-2">

@@ -1,49 +1,33 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useOccasionText } from "@/components/events/useOccasionText";
 import { openDay } from "@/components/today/openDay";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { type ColorName, getTintStyle } from "@/constants/colors";
-import { useFormatters } from "@/hooks/useFormatters";
 import { parseSolarDate } from "@/lib/calendar/solarDate";
-import type { GridDay } from "@/lib/events/monthGrid";
+import { DAYS_PER_WEEK, type GridDay } from "@/lib/events/monthGrid";
 
 import { DayMarkers } from "./DayMarkers";
+import type { DayCellText } from "./useDayCellText";
 
 /** Seven cells share the width of the screen at every text size. */
 export const MAX_CELL_TEXT_SCALE = 1.3;
+
+const CELL_STYLE = { width: `${100 / DAYS_PER_WEEK}%`, borderColor: "transparent" } as const;
 
 function getSolarDayColor({ isInMonth }: GridDay, isToday: boolean): ColorName {
   if (isToday) return "action";
   return isInMonth ? "primary" : "tertiary";
 }
 
-export function DayCell({ day, isToday }: { day: GridDay; isToday: boolean }): ReactNode {
-  const { date, lunarDate, rating, isInMonth, isMoonDay, occasions } = day;
-  const { t } = useTranslation(["calendar", "almanac"]);
-  const { formatWeekdayDate, formatLunarDay, formatLunarMonth, formatList } = useFormatters();
-  const { formatTitle, formatLunarLabel } = useOccasionText();
-
-  const lunarText =
-    lunarDate.day === 1
-      ? t(lunarDate.leap ? "leapMonthStart" : "monthStart", { month: formatLunarMonth(lunarDate.month) })
-      : formatLunarDay(lunarDate.day);
-  const accessibleLabel = formatList([
-    ...(isToday ? [t("almanac:header.returnToToday")] : []),
-    formatWeekdayDate(date),
-    formatLunarLabel(lunarDate),
-    t(`almanac:ratings.${rating}`),
-    ...occasions.map(formatTitle),
-  ]);
-
+export function DayCell({ day, text, isToday }: { day: GridDay; text: DayCellText; isToday: boolean }): ReactNode {
+  const { date, isInMonth, isMoonDay } = day;
   return (
     <Touchable
-      aria-label={accessibleLabel}
+      aria-label={text.label}
       onPress={() => openDay(date)}
-      className={`min-h-16 w-[14.28%] items-center rounded-compact ${isToday ? "border py-[3px]" : "py-1"}`}
-      style={isToday && getTintStyle("action")}
+      className="min-h-16 items-center rounded-compact border py-1"
+      style={[CELL_STYLE, isToday && getTintStyle("action")]}
     >
       <Text
         variant={isInMonth ? "bodyStrong" : "body"}
@@ -59,7 +43,7 @@ export function DayCell({ day, isToday }: { day: GridDay; isToday: boolean }): R
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {lunarText}
+        {text.lunarDay}
       </Text>
       {isInMonth && <DayMarkers day={day} />}
     </Touchable>

@@ -9,9 +9,11 @@ import { WEEKDAY_IDS } from "@/lib/text/formatters";
 
 import { DayCell, MAX_CELL_TEXT_SCALE } from "./DayCell";
 import { MarkerLegend } from "./DayMarkers";
+import { useDayCellText } from "./useDayCellText";
 
 export function MonthCard({ weeks, currentDate }: { weeks: GridDay[][]; currentDate: string }): ReactNode {
   const { t } = useTranslation();
+  const formatCell = useDayCellText(currentDate);
   // On a small phone the card extends into the screen margins, so that each cell stays 44 wide.
   const widthClass = useNarrowLayout() ? "-mx-3" : "px-2";
   return (
@@ -32,7 +34,7 @@ export function MonthCard({ weeks, currentDate }: { weeks: GridDay[][]; currentD
       {weeks.map((days) => (
         <View key={days[0].date} className="flex-row">
           {days.map((day) => (
-            <DayCell key={day.date} day={day} isToday={day.date === currentDate} />
+            <DayCell key={day.date} day={day} text={formatCell(day)} isToday={day.date === currentDate} />
           ))}
         </View>
       ))}

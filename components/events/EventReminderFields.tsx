@@ -6,10 +6,12 @@ import { createNumberOptions } from "@/components/ui/choice";
 import { SelectField } from "@/components/ui/SelectField";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextLink } from "@/components/ui/TextLink";
+import { useFormatters } from "@/hooks/useFormatters";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { hasReminder } from "@/lib/events/lunarEvent";
-import { MAX_LEAD_DAYS } from "@/lib/events/reminderPlan";
+import { MAX_LEAD_DAYS, planReminders } from "@/lib/events/reminderPlan";
 import { useServices } from "@/providers/ServicesContext";
+import { readWallClock } from "@/services/wallClock";
 import { useReminderSettingsStore } from "@/stores/reminderSettingsStore";
 import { requestReminderPermission } from "@/stores/reminderStatusStore";
 
@@ -22,8 +24,13 @@ const DEFAULT_LEAD_DAYS = 1;
 export function EventReminderFields({ draft, onChange }: EventFieldsProps): ReactNode {
   const { t } = useTranslation("events");
   const { formatLeadTime } = useOccasionText();
-  const { reminderScheduler } = useServices();
-  const { time } = useLoadedStore(useReminderSettingsStore).value;
+  const { formatWeekdayDate } = useFormatters();
+  const { clock, reminderScheduler } = useServices();
+  const settings = useLoadedStore(useReminderSettingsStore).value;
+  // Its date shows the user when a long lead time has already passed for this year.
+  const nextReminder = planReminders([draft], settings, readWallClock(clock)).find(
+    ({ occasion }) => occasion.type === "event",
+  );
 
   function toggleReminder(isEnabled: boolean): void {
     if (isEnabled) void requestReminderPermission(reminderScheduler);
@@ -34,7 +41,7 @@ export function EventReminderFields({ draft, onChange }: EventFieldsProps): Reac
     <>
       <SwitchRow
         title={t("editor.reminder")}
-        subtitle={t("editor.reminderHint", { time })}
+        subtitle={t("editor.reminderHint", { time: settings.time })}
         value={hasReminder(draft)}
         onChange={toggleReminder}
       />
@@ -43,6 +50,7 @@ export function EventReminderFields({ draft, onChange }: EventFieldsProps): Reac
           <ReminderErrorNotice />
           <SelectField
             label={t("leadTime.label")}
+            hint={nextReminder && t("editor.nextReminder", { date: formatWeekdayDate(nextReminder.triggerDate) })}
             options={createNumberOptions(0, MAX_LEAD_DAYS, formatLeadTime)}
             value={draft.reminderLeadDays}
             onChange={(reminderLeadDays) => onChange({ reminderLeadDays })}

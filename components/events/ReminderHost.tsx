@@ -5,20 +5,13 @@ import { openDay } from "@/components/today/openDay";
 import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { planReminders } from "@/lib/events/reminderPlan";
-import type { LocalDateTime } from "@/lib/timezone/utcOffset";
 import { useServices } from "@/providers/ServicesContext";
-import { type Clock, getLocalMillis } from "@/services/clock";
+import { readWallClock } from "@/services/wallClock";
 import { useEventStore } from "@/stores/eventStore";
 import { useReminderSettingsStore } from "@/stores/reminderSettingsStore";
 import { refreshReminderPermission, scheduleReminders, useReminderStatusStore } from "@/stores/reminderStatusStore";
 
 import { formatReminders } from "./reminderText";
-
-/** `convertUtcToLocalTime` is not used, because it would load luxon at startup. */
-function readWallClock(clock: Clock): LocalDateTime {
-  const [date, isoTime] = new Date(getLocalMillis(clock)).toISOString().split("T");
-  return { date, time: isoTime.slice(0, "HH:mm".length) };
-}
 
 /**
  * Keeps the phone's pending reminders equal to the plan: at launch, on return to the foreground, and when the events,

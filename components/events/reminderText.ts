@@ -1,6 +1,5 @@
 import type { i18n as I18n } from "i18next";
 
-import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import { getOccasionKey } from "@/lib/events/occasions";
 import type { PlannedReminder } from "@/lib/events/reminderPlan";
 import { createFormatters } from "@/lib/text/formatters";
@@ -10,20 +9,16 @@ import { createOccasionText } from "./occasionText";
 
 /** Adds the text to each reminder of `plan`. The last one asks the user to open the app, which schedules more. */
 export function formatReminders(plan: PlannedReminder[], triggerTime: string, i18n: I18n): Reminder[] {
-  const t = i18n.getFixedT(null, ["events", "almanac"]);
-  const formatters = createFormatters(i18n.getFixedT(null, "common"));
-  const { formatTitle, formatCountdown, formatLunarLabel } = createOccasionText(t, formatters);
+  const t = i18n.getFixedT<["events", "almanac"]>(null, ["events", "almanac"]);
+  const formatters = createFormatters(i18n.t);
+  const { formatTitle, formatCountdown } = createOccasionText(t, formatters);
 
   return plan.map(({ occasion, triggerDate }, index) => {
-    const body = t("notification.body", {
-      countdown: formatCountdown(triggerDate, occasion.date),
-      date: formatters.formatDate(occasion.date),
-      lunarDate: formatLunarLabel(convertSolarToLunar(occasion.date)),
-    });
+    const body = `${formatCountdown(triggerDate, occasion.date)} · ${formatters.formatDate(occasion.date)}`;
     return {
       id: getOccasionKey(occasion),
       title: formatTitle(occasion),
-      body: index === plan.length - 1 ? `${body}\n${t("notification.refillRequest")}` : body,
+      body: index === plan.length - 1 ? `${body}\n${t("refillRequest")}` : body,
       triggerDate,
       triggerTime,
       targetDate: occasion.date,

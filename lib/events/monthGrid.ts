@@ -1,6 +1,7 @@
-import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
+import { createCalendarDay } from "@/lib/almanac/calendarDay";
+import { rateDay } from "@/lib/almanac/dayAlmanac";
 import type { Rating } from "@/lib/almanac/rating";
-import { convertSolarToLunar, type LunarDate } from "@/lib/calendar/lunarCalendar";
+import type { LunarDate } from "@/lib/calendar/lunarCalendar";
 import {
   addDays,
   formatSolarDate,
@@ -60,11 +61,12 @@ export function computeMonthGrid({ year, month }: SolarMonth, events: LunarEvent
   const occasions = listOccasions(events, gridRange);
 
   const days = listDates(gridRange).map((date): GridDay => {
-    const lunarDate = convertSolarToLunar(date);
+    const calendarDay = createCalendarDay(date);
+    const { lunarDate } = calendarDay;
     return {
       date,
       lunarDate,
-      rating: computeDayAlmanac(date).rating,
+      rating: rateDay(calendarDay).rating,
       isInMonth: containsDate(monthRange, date),
       isMoonDay: MOON_DAYS.some(({ lunarDay }) => lunarDay === lunarDate.day),
       occasions: occasions.filter((occasion) => occasion.date === date),

@@ -5,17 +5,18 @@ import { type EventOccasion, listEventOccasions, listOccasions, type Occasion } 
 
 /** Exceeds the longest interval between two festivals, which runs from 1 June to 27 July. */
 const UPCOMING_DAY_COUNT = 60;
-const MAX_UPCOMING_COUNT = 4;
+const NEAREST_OCCASION_COUNT = 4;
 /** The length of the longest run of 13 lunar months. */
 const MAX_ANNIVERSARY_INTERVAL_DAYS = 385;
 
-/** Returns the nearest occasions after `date`. Only the first moon day is kept, so that they displace no event. */
+/** Returns the nearest occasions after `date`: at most one moon day, and always the next event within 60 days. */
 export function listUpcomingOccasions(events: LunarEvent[], date: string): Occasion[] {
   const occasions = listOccasions(events, { startDate: addDays(date, 1), endDate: addDays(date, UPCOMING_DAY_COUNT) });
   const nextMoonDay = occasions.find(({ type }) => type === "moonDay");
+  const nextEvent = occasions.find(({ type }) => type === "event");
   return occasions
     .filter((occasion) => occasion.type !== "moonDay" || occasion === nextMoonDay)
-    .slice(0, MAX_UPCOMING_COUNT);
+    .filter((occasion, index) => index < NEAREST_OCCASION_COUNT || occasion === nextEvent);
 }
 
 /** Returns the first occurrence of each event on or after `startDate`, nearest first. None falls after 2100. */

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import { useOccasionText } from "@/components/events/useOccasionText";
+import { useFormatters } from "@/hooks/useFormatters";
+import type { LunarDate } from "@/lib/calendar/lunarCalendar";
+import type { GridDay } from "@/lib/events/monthGrid";
+
+export interface DayCellText {
+  /** The lunar day, or the lunar month on its first day. */
+  lunarDay: string;
+  /** Everything that the cell shows, for screen readers. */
+  label: string;
+}
+
+/** Returns the formatter for all cells of a month, so that no cell needs translation hooks of its own. */
+export function useDayCellText(currentDate: string): (day: GridDay) => DayCellText {
+  const { t } = useTranslation(["calendar", "almanac", "events"]);
+  const { formatWeekday, formatDate, formatLunarDay, formatLunarMonth } = useFormatters();
+  const { formatTitle } = useOccasionText();
+
+  function formatLunarCell({ day, month, leap }: LunarDate): string {
+    if (day > 1) return formatLunarDay(day);
+    return t(leap ? "leapMonthStart" : "monthStart", { month: formatLunarMonth(month) });
+  }
+
+  return ({ date, lunarDate, rating, occasions }) => {
+    const lunarDay = formatLunarCell(lunarDate);
+    const labelParts = [
+      t("dayLabel", {
+        weekday: formatWeekday(date),
+        date: formatDate(date),
+        lunarDay,
+        rating: t(`almanac:ratings.${rating}`),
+      }),
+      ...occasions.map(formatTitle),
+    ];
+    if (date === currentDate) labelParts.push(t("events:countdown.today"));
+    return { lunarDay, label: labelParts.join(", ") };
+  };
+}
