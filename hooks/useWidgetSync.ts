@@ -20,7 +20,7 @@ export function useWidgetSync(isAppReady: boolean): void {
 
     function publishTimeline(): void {
       widgetPublisher
-        .publishTimeline(buildWidgetTimeline(getLocalDate(clock), createI18n(language).t))
+        .publishTimeline(buildWidgetTimeline(getLocalDate(clock), createI18n(language)))
         .catch((error) => console.warn("publishTimeline failed; the next return to the foreground retries it", error));
     }
 

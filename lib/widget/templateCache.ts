@@ -1,21 +1,26 @@
-import type { TFunction } from "i18next";
+import type { i18n as I18n, TFunction } from "i18next";
 
 export type WidgetTFunction = TFunction<["common", "widget"]>;
 
 /** Splitting a template on this pattern puts its literals at even indexes and its variable names at odd ones. */
 const VARIABLE_PATTERN = /{{(\w+)}}/;
 
+function readTemplate(i18n: I18n, key: string): string {
+  const [namespace, keyPath] = key.includes(":") ? key.split(":") : ["common", key];
+  return i18n.getResource(i18n.language, namespace, keyPath);
+}
+
 /**
- * Returns a `t` that asks i18next once per key and then fills in the variables itself, because a year of rows needs
- * thousands of strings. It supports only plain `{{variable}}` interpolation.
+ * Returns a `t` that reads each template once and fills in its variables itself. A year of rows needs about 5,000
+ * calls, and i18next's own `t` takes over 30 µs per call on Hermes. Only plain `{{variable}}` interpolation works.
  */
-export function cacheTemplates(t: WidgetTFunction): WidgetTFunction {
+export function cacheTemplates(i18n: I18n): WidgetTFunction {
   const partsByKey = new Map<string, string[]>();
 
   function translate(key: string, values?: Record<string, string | number>): string {
     let parts = partsByKey.get(key);
     if (parts === undefined) {
-      parts = t(key, { defaultValue: key, skipInterpolation: true }).split(VARIABLE_PATTERN);
+      parts = readTemplate(i18n, key).split(VARIABLE_PATTERN);
       partsByKey.set(key, parts);
     }
     let text = parts[0];

@@ -1,4 +1,7 @@
-import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
+import type { i18n as I18n } from "i18next";
+
+import { createCalendarDay } from "@/lib/almanac/calendarDay";
+import { rateDay } from "@/lib/almanac/dayAlmanac";
 import type { Rating } from "@/lib/almanac/rating";
 import { convertDateToDayNumber, convertDayNumberToDate, MAX_DATE, MIN_DATE } from "@/lib/calendar/solarDate";
 import { createRange } from "@/lib/math/range";
@@ -33,12 +36,13 @@ export interface WidgetTimeline {
 }
 
 function buildRow(date: string, t: WidgetTFunction, formatters: Formatters): WidgetRow {
-  const { lunarMonth, lunarDay, leap, stemBranch, rating, score } = computeDayAlmanac(date);
+  const calendarDay = createCalendarDay(date);
+  const { stemBranch, rating, score } = rateDay(calendarDay);
   return {
     date,
     solarText: formatters.formatWeekdayDate(date),
     lunarLabel: t("calendars.lunar"),
-    lunarText: formatters.formatLunarDayMonth({ month: lunarMonth, day: lunarDay, leap }),
+    lunarText: formatters.formatLunarDayMonth(calendarDay.lunarDate),
     stemBranchText: t("widget:stemBranchDay", { stemBranch: formatters.formatStemBranch(stemBranch.day) }),
     rating,
     scoreText: t(`widget:scores.${rating}`, { score }),
@@ -46,12 +50,12 @@ function buildRow(date: string, t: WidgetTFunction, formatters: Formatters): Wid
 }
 
 /** Builds the rows of 366 days, from two days before `currentDate`. Days outside 1900–2100 are omitted. */
-export function buildWidgetTimeline(currentDate: string, t: WidgetTFunction): WidgetTimeline {
-  const translate = cacheTemplates(t);
-  const formatters = createFormatters(translate);
+export function buildWidgetTimeline(currentDate: string, i18n: I18n): WidgetTimeline {
+  const t = cacheTemplates(i18n);
+  const formatters = createFormatters(t);
   const firstDayNumber = convertDateToDayNumber(currentDate) - PAST_DAY_COUNT;
   const rows = createRange(firstDayNumber, firstDayNumber + TIMELINE_DAY_COUNT - 1)
     .filter((dayNumber) => dayNumber >= MIN_DAY_NUMBER && dayNumber <= MAX_DAY_NUMBER)
-    .map((dayNumber) => buildRow(convertDayNumberToDate(dayNumber), translate, formatters));
+    .map((dayNumber) => buildRow(convertDayNumberToDate(dayNumber), t, formatters));
   return { rows, fallbackMessage: t("widget:outdated") };
 }

@@ -8,6 +8,8 @@ import type { WidgetProps } from "@/widgets/widgetProps";
 
 /** The side, in dp, of the square for which the sizes below are given. They scale with the widget's shorter side. */
 const REFERENCE_SIDE_DP = 150;
+/** A launcher may report a size of 0 before it has measured the widget. */
+const MIN_SIDE_DP = 100;
 const CORNER_RADIUS_DP = 20;
 
 interface FittedTextProps {
@@ -56,7 +58,7 @@ function formatAccessibilityLabel(row: WidgetRow): string {
 /** The library calls these components as plain functions and draws the result to a bitmap, so they can use no hook. */
 export function AndroidWidgetLayout(props: WidgetProps & { widgetInfo: WidgetInfo }): JSX.Element {
   const { url, colors, row, fallbackMessage = "", widgetInfo } = props;
-  const scale = Math.min(widgetInfo.width, widgetInfo.height) / REFERENCE_SIDE_DP;
+  const scale = Math.max(Math.min(widgetInfo.width, widgetInfo.height), MIN_SIDE_DP) / REFERENCE_SIDE_DP;
   return (
     <FlexWidget
       clickAction="OPEN_URI"

@@ -7,15 +7,15 @@ import { useSettingsStore } from "@/stores/settingsStore";
 import { createWidgetProps, WIDGET_NAME, type WidgetProps } from "@/widgets/widgetProps";
 
 import { AndroidWidgetLayout } from "./AndroidWidgetLayout";
-import { readStoredRows, writeStoredRows } from "./storedRows";
+import { readStoredRow, writeStoredRows } from "./storedRows";
 
 /** Uses the stored row for `date`, or computes it when the app has never run or has not run for a year. */
 async function loadWidgetProps(date: string): Promise<WidgetProps> {
-  const storedRow = (await readStoredRows()).find((row) => row.date === date);
+  const storedRow = await readStoredRow(date);
   if (storedRow) return createWidgetProps({ row: storedRow });
 
   await useSettingsStore.getState().load();
-  const { rows, fallbackMessage } = buildWidgetTimeline(date, createI18n(useSettingsStore.getState().value.lang).t);
+  const { rows, fallbackMessage } = buildWidgetTimeline(date, createI18n(useSettingsStore.getState().value.lang));
   return createWidgetProps({ row: rows.find((row) => row.date === date), fallbackMessage });
 }
 
