@@ -1,8 +1,9 @@
+import { type ReactNode, useLayoutEffect } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
 import { COLORS } from "@/constants/colors";
 import { RADII } from "@/constants/layout";
 import type { AdSlotProps } from "@/services/adSlot";
-import { type ReactNode, useLayoutEffect } from "react";
-import { StyleSheet, Text, View } from "react-native";
 
 export function PlaceholderAdSlot({ placement }: AdSlotProps): ReactNode {
   return (

@@ -1,7 +1,8 @@
+import { z } from "zod/v3";
+
 import { PRODUCT_IDS } from "@/lib/premium/plans";
 import type { StoreBillingModule, StoreProduct, StorePurchase } from "@/services/storeBillingModule";
 import { readRecords, type RecordFormat, writeRecord } from "@/stores/storage/records";
-import { z } from "zod/v3";
 
 /** `cancel`, `pending` and `decline` affect only the payment sheet. `timeout` and `fail` affect every query. */
 export const FAKE_BILLING_MODES = ["succeed", "cancel", "pending", "decline", "timeout", "fail"] as const;

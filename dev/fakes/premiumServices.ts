@@ -1,7 +1,8 @@
+import { z } from "zod/v3";
+
 import { PromotionAdSlot } from "@/components/ads/PromotionAdSlot";
 import type { Services } from "@/services/services";
 import { createStoreBilling } from "@/services/storeBilling";
-import { z } from "zod/v3";
 
 import { FailingAdSlot, PlaceholderAdSlot } from "./FakeAdSlot";
 import { createFakeStoreModule, FAKE_BILLING_MODES } from "./fakeStoreModule";

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
-import { seedNamedProfiles } from "../support/premium";
-import { renderApp } from "../support/renderApp";
-import { pressButton } from "../support/userActions";
+import { seedNamedProfiles } from "@/tests/support/premium";
+import { renderApp } from "@/tests/support/renderApp";
+import { pressButton } from "@/tests/support/userActions";
 
 test("check 2: adding a third profile on the free tier opens Premium and creates no profile", async () => {
   await seedNamedProfiles("An", "Bình");

@@ -3,10 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
 import { PRODUCT_IDS } from "@/lib/premium/plans";
-
-import { renderOnlineApp, seedPremium } from "../support/premium";
-import { advanceTime, renderApp, restartApp, returnToForeground } from "../support/renderApp";
-import { pressButton } from "../support/userActions";
+import { renderOnlineApp, seedPremium } from "@/tests/support/premium";
+import { advanceTime, renderApp, restartApp, returnToForeground } from "@/tests/support/renderApp";
+import { pressButton } from "@/tests/support/userActions";
 
 const ENGLISH = { language: "en" };
 const EXPECTED_STORE = {

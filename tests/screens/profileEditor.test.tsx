@@ -18,7 +18,7 @@ const CACHE_KEY = "chartCache:id-Minh:bazi";
 
 async function openNewProfile(url = "/profiles") {
   await renderApp(url);
-  await pressButton("Tạo hồ sơ");
+  await pressButton(/(Tạo|Thêm) hồ sơ/);
 }
 
 async function openStoredProfile(overrides) {
@@ -76,6 +76,16 @@ describe("saving", () => {
     await restartApp("/profiles");
 
     expect(screen.getByText("Lan")).toBeOnTheScreen();
+  });
+
+  test("returns to the list when the new profile reaches the free tier's limit", async () => {
+    await seedRecord("profile:id-Minh", buildProfile());
+    await fillNewProfile();
+
+    await pressButton("Lưu");
+
+    expect(screen).toHavePathname("/profiles");
+    expect(await readStoredProfiles()).toHaveLength(2);
   });
 
   test("stores one profile on a double tap", async () => {

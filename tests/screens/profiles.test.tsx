@@ -4,6 +4,7 @@ import { act, screen } from "@testing-library/react-native";
 import { version } from "@/package.json";
 import { deleteProfile } from "@/stores/profileStore";
 import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
+import { seedPremium } from "@/tests/support/premium";
 import { buildProfile } from "@/tests/support/profiles";
 import { renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
 import { openField, pressButton, pressElement, typeText } from "@/tests/support/userActions";
@@ -36,6 +37,7 @@ describe("the profile list", () => {
   });
 
   test("filters a long list by name", async () => {
+    await seedPremium();
     for (const name of ["An", "Bình", "Chi", "Dũng", "Đức", "Giang", "Hà", "Khoa"]) await seedProfile({ name });
     await renderApp("/profiles");
 
