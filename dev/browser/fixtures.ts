@@ -1,4 +1,5 @@
-import { test as baseTest, expect } from "@playwright/test";
+import AxeBuilder from "@axe-core/playwright";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 
 import type { Language } from "@/lib/text/languages";
 import { createI18n } from "@/locales/i18n";
@@ -16,7 +17,17 @@ export interface AppFixtures {
   openApp: (url: string, records?: Record<string, unknown>) => Promise<void>;
 }
 
-/** A test fails on a console error, an uncaught exception, or a request that leaves the preview server. */
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+/**
+ * A test fails on a console error, an uncaught exception, a request that leaves the preview server, or a serious
+ * axe-core violation on its last screen.
+ */
 export const test = baseTest.extend<AppFixtures>({
   language: ["vi", { option: true }],
   t: ({ language }, provideFixture) => provideFixture(createI18n(language).t as AppFixtures["t"]),
@@ -46,5 +57,7 @@ export const test = baseTest.extend<AppFixtures>({
     });
 
     expect(errors).toEqual([]);
+    // Roles and colours are the same in every language.
+    if (language === "vi") expect(await findSeriousViolations(page)).toEqual([]);
   },
 });
