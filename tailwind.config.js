@@ -11,6 +11,8 @@ module.exports = {
   theme: {
     colors: { ...COLORS, transparent: "transparent" },
     extend: {
+      // On a phone NativeWind also defines `border-hairline` as a width, which would draw all four borders.
+      borderWidth: { hairline: undefined },
       fontFamily: FONT_FAMILIES,
       borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
     },

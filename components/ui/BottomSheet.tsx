@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -30,7 +31,10 @@ interface BottomSheetProps extends PropsWithChildren {
   fullHeight?: boolean;
 }
 
-/** Open while it is mounted: `{isOpen && <BottomSheet … />}`. */
+/**
+ * Open while it is mounted: `{isOpen && <BottomSheet … />}`. Mount one at a time: iOS does not present a sibling
+ * modal, and can leave a modal presented when it unmounts together with a nested one.
+ */
 export function BottomSheet({ title, subtitle, onClose, fullHeight, children }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + MIN_TOP_GAP;
@@ -41,11 +45,18 @@ export function BottomSheet({ title, subtitle, onClose, fullHeight, children }: 
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * windowHeight }] }));
 
   useEffect(() => {
+    // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     progress.set(withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
   function dismissSheet(): void {
-    progress.set(withTiming(0, { duration: DURATIONS_MS.fade }, () => scheduleOnRN(onClose)));
+    progress.set(
+      withTiming(0, { duration: DURATIONS_MS.fade }, (isFinished) => {
+        // A second tap or an unmount cancels the animation.
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
+import { AlertText } from "./AlertText";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,9 +22,9 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
       </Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" variant="labelStrong" color="bad">
+        <AlertText variant="labelStrong" color="bad">
           {error}
-        </Text>
+        </AlertText>
       )}
       {error === undefined && hint !== undefined && (
         <Text variant="label" color="tertiary">
@@ -58,15 +59,9 @@ export function FieldValue({ text, placeholder, icon = "chevron-down", error }: 
 /** A field that opens a sheet. */
 export function ButtonField(props: FieldProps & FieldValueProps & { onPress: () => void }): ReactNode {
   const { label, hint, onPress, ...valueProps } = props;
-
-  function handlePress(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Field label={label} hint={hint} error={props.error}>
-      <Touchable aria-label={`${label}: ${props.text ?? props.placeholder}`} onPress={handlePress}>
+      <Touchable aria-label={`${label}: ${props.text ?? props.placeholder}`} onPress={() => onPress()}>
         <FieldValue {...valueProps} />
       </Touchable>
     </Field>

@@ -44,7 +44,7 @@ export function List<Item>({ filterKey, ...listProps }: ListProps<Item>): ReactN
   );
 }
 
-/** The `List` of a `ScreenFrame`: it has the side margins and scrolls clear of the tab bar. */
+/** The `List` of a `ScreenFrame`: it has the side margins and scrolls clear of the tab bar and the keyboard. */
 export function ScreenList<Item>(props: ListProps<Item>): ReactNode {
-  return <List contentContainerStyle={useContentPadding()} {...props} />;
+  return <List automaticallyAdjustKeyboardInsets contentContainerStyle={useContentPadding()} {...props} />;
 }

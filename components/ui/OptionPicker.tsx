@@ -10,6 +10,9 @@ import { FieldValue } from "./Field";
 /** The picker is a tall wheel on iOS. On Android it is a row that opens its own dialog. */
 export const IS_WHEEL_PICKER = Platform.OS === "ios";
 
+/** TalkBack skips a view whose opacity is 0. */
+const OVERLAY_STYLE = [StyleSheet.absoluteFill, { opacity: 0.01 }];
+
 export function getSelectedLabel<Value>({ options, value }: ChoiceProps<Value>): string | null {
   return options.find((option) => option.value === value)?.label ?? null;
 }
@@ -17,6 +20,12 @@ export function getSelectedLabel<Value>({ options, value }: ChoiceProps<Value>):
 /** The Android row takes no font and truncates narrow text, so it lies transparently over the app's own box. */
 export function OptionPicker<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
   const { label, options, value, onChange } = props;
+
+  /** The native side can report a number as a string, so the value is looked up by index, which is −1 for none. */
+  function selectIndex(index: number): void {
+    if (index in options) onChange(options[index].value);
+  }
+
   return (
     <View>
       {!IS_WHEEL_PICKER && (
@@ -28,9 +37,8 @@ export function OptionPicker<Value extends string | number>(props: ChoiceProps<V
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
-        // The native side can report a number as a string, so the value is looked up by index.
-        onValueChange={(_, index) => onChange(options[index].value)}
-        style={!IS_WHEEL_PICKER && [StyleSheet.absoluteFill, { opacity: 0 }]}
+        onValueChange={(_, index) => selectIndex(index)}
+        style={!IS_WHEEL_PICKER && OVERLAY_STYLE}
         itemStyle={{ color: COLORS.primary, fontSize: 18 }}
       >
         {options.map((option) => (

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
 import { type PropsWithChildren, type ReactNode, type Ref, use } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useContentPadding } from "@/hooks/useContentPadding";
@@ -18,12 +18,23 @@ interface ScreenProps extends PropsWithChildren {
   actions?: ReactNode;
 }
 
-function ScreenHeader({ title, actions }: ScreenProps): ReactNode {
+function BackButton(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    // The second tap of a double tap would close the screen beneath.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <IconButton icon="chevron-back" label={t("actions.back")} onPress={closeScreen} />;
+}
+
+function ScreenHeader({ title, actions }: ScreenProps): ReactNode {
   const isTabScreen = use(TabScreenContext);
   return (
     <View className={`min-h-16 flex-row items-center py-2 pr-2 ${isTabScreen ? "pl-4" : "pl-1"}`}>
-      {!isTabScreen && <IconButton icon="chevron-back" label={t("actions.back")} onPress={router.back} />}
+      {!isTabScreen && <BackButton />}
       <View className="flex-1 items-start">
         {typeof title === "string" ? (
           <Text role="heading" variant={isTabScreen ? "title" : "heading"} numberOfLines={2}>
@@ -44,7 +55,12 @@ export function ScreenFrame({ title, actions, children }: ScreenProps): ReactNod
   return (
     <View className="flex-1">
       <Background />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // On iOS the scroll views adjust their own insets, which also scrolls the focused field into view.
+        enabled={Platform.OS === "android"}
+        style={{ flex: 1, paddingTop: insets.top }}
+      >
         <ScreenHeader title={title} actions={actions} />
         {children}
       </KeyboardAvoidingView>
@@ -52,9 +68,14 @@ export function ScreenFrame({ title, actions, children }: ScreenProps): ReactNod
   );
 }
 
-export function ScreenScrollView({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+export function ScreenScrollView({ children, ...scrollProps }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={useContentPadding()}>
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentPadding()}
+      {...scrollProps}
+    >
       <View className="gap-3">{children}</View>
     </ScrollView>
   );

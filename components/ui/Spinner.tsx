@@ -8,7 +8,7 @@ export function Spinner(): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="py-10">
-      <ActivityIndicator aria-label={t("loading")} size="large" color={COLORS.action} />
+      <ActivityIndicator accessible accessibilityLabel={t("loading")} size="large" color={COLORS.action} />
     </View>
   );
 }

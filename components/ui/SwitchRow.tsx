@@ -16,7 +16,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       <RowText title={title} subtitle={subtitle} />
       <View>
         <Switch
-          aria-label={title}
+          // React Native does not map `aria-label` on a `Switch`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}
