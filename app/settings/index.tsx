@@ -13,11 +13,13 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 
 export default function SettingsRoute(): ReactNode {
-  const { t } = useTranslation(["settings", "premium"]);
+  const { t } = useTranslation(["settings", "premium", "events"]);
   return (
     <Screen title={t("title")}>
       <LanguageSetting />
-      <EventLinks />
+      <Section title={t("events:settingsSection")} color="profiles">
+        <EventLinks />
+      </Section>
       <PremiumSetting />
       <Section title={t("about")} color="profiles">
         <SettingsGroup>

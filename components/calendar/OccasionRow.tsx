@@ -27,7 +27,7 @@ export function OccasionRow({ occasion, currentDate }: { occasion: Occasion; cur
         </Text>
       }
       title={formatTitle(occasion)}
-      subtitle={hasCountdown ? `${lunarLabel} · ${formatCountdown(currentDate, date)}` : lunarLabel}
+      subtitle={hasCountdown ? `${lunarLabel} · ${formatCountdown(remainingDays)}` : lunarLabel}
       onPress={() => openDay(date)}
     />
   );

@@ -11,6 +11,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
 import { MONTHS_PER_COMMON_YEAR } from "@/lib/calendar/lunarMonths";
+import { countDaysBetween } from "@/lib/calendar/solarDate";
 import { listNextEventOccasions } from "@/lib/events/upcomingOccasions";
 
 import type { EventFieldsProps } from "./eventFieldsProps";
@@ -45,7 +46,7 @@ export function AnniversaryFields({ draft, onChange }: EventFieldsProps): ReactN
         <Field label={t("editor.nextDate")} hint={draft.day === MAX_LUNAR_DAY ? t("editor.shortMonthRule") : undefined}>
           <ChipGroup>
             <Text variant="figure">{formatWeekdayDate(nextDate)}</Text>
-            <Chip color="lunar" label={formatCountdown(currentDate, nextDate)} />
+            <Chip color="lunar" label={formatCountdown(countDaysBetween(currentDate, nextDate))} />
           </ChipGroup>
         </Field>
       )}

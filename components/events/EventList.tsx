@@ -1,14 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { ScreenList } from "@/components/ui/List";
 import { Spinner } from "@/components/ui/Spinner";
 import { StorageNotice } from "@/components/ui/StorageNotice";
-import { useContentPadding } from "@/hooks/useContentPadding";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { hasReminder } from "@/lib/events/lunarEvent";
@@ -21,16 +19,14 @@ import { ReminderErrorNotice } from "./ReminderErrorNotice";
 
 export function EventList(): ReactNode {
   const { t } = useTranslation("events");
-  const contentPadding = useContentPadding();
   const currentDate = useCurrentTime().date;
   const store = useLoadedStore(useEventStore);
   const addAction = { label: t("add"), onPress: openEventEditor };
   return (
-    <FlashList
+    <ScreenList
       data={listNextEventOccasions(store.items, currentDate)}
       keyExtractor={(occasion) => occasion.id}
       renderItem={({ item }) => <EventRow occasion={item} currentDate={currentDate} />}
-      ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {store.status === "loading" ? <Spinner /> : <StorageNotice state={store} />}
@@ -43,8 +39,6 @@ export function EventList(): ReactNode {
           <EmptyState icon="flower-outline" title={t("empty.title")} message={t("empty.message")} action={addAction} />
         ) : null
       }
-      contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { RowChevron } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
+import { countDaysBetween } from "@/lib/calendar/solarDate";
 import type { EventOccasion } from "@/lib/events/occasions";
 
 import { EVENT_ICONS } from "./eventIcons";
@@ -31,7 +32,7 @@ export function EventRow({ occasion, currentDate }: { occasion: EventOccasion; c
           {formatWeekdayDate(date)}
         </Text>
         <ChipGroup className="pt-2">
-          <Chip color="lunar" label={formatCountdown(currentDate, date)} />
+          <Chip color="lunar" label={formatCountdown(countDaysBetween(currentDate, date))} />
           {event.reminderLeadDays !== null && (
             <Chip icon="notifications-outline" label={formatLeadTime(event.reminderLeadDays)} />
           )}

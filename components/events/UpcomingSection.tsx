@@ -9,6 +9,7 @@ import { TextLink } from "@/components/ui/TextLink";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
+import { countDaysBetween } from "@/lib/calendar/solarDate";
 import { getOccasionKey } from "@/lib/events/occasions";
 import { listUpcomingOccasions } from "@/lib/events/upcomingOccasions";
 import { useEventStore } from "@/stores/eventStore";
@@ -33,7 +34,7 @@ export function UpcomingSection({ date }: { date: string }): ReactNode {
           subtitle={formatWeekdayDate(occasion.date)}
           trailing={
             <Text variant="labelStrong" color="lunar" className="max-w-[40%] text-right">
-              {formatCountdown(date, occasion.date)}
+              {formatCountdown(countDaysBetween(date, occasion.date))}
             </Text>
           }
           onPress={() => openDay(occasion.date)}

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
-import { countDaysBetween } from "@/lib/calendar/solarDate";
 import type { Occasion } from "@/lib/events/occasions";
 import { type Formatters, toNumberKey } from "@/lib/text/formatters";
 
@@ -11,8 +10,8 @@ export interface OccasionText {
   formatTitle: (occasion: Occasion) => string;
   /** "12/12 âm lịch" */
   formatLunarLabel: Formatters["formatLunarDayMonth"];
-  /** "Còn 12 ngày". `targetDate` must not precede `currentDate`. */
-  formatCountdown: (currentDate: string, targetDate: string) => string;
+  /** "Còn 12 ngày". `dayCount` is 0 or more. */
+  formatCountdown: (dayCount: number) => string;
   /** "Trước 3 ngày" */
   formatLeadTime: (leadDays: number) => string;
 }
@@ -34,8 +33,7 @@ export function createOccasionText(
       return t(`moonDays.${occasion.id}`, { monthName: formatLunarMonthName(occasion.date) });
     },
     formatLunarLabel: (lunarDate) => t("lunarDate", { dayMonth: formatLunarDayMonth(lunarDate) }),
-    formatCountdown: (currentDate, targetDate) => {
-      const dayCount = countDaysBetween(currentDate, targetDate);
+    formatCountdown: (dayCount) => {
       if (dayCount === 0) return t("countdown.today");
       return dayCount === 1 ? t("countdown.tomorrow") : t("countdown.later", { dayCount });
     },

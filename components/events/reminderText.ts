@@ -1,7 +1,9 @@
 import type { i18n as I18n } from "i18next";
 
+import { countDaysBetween } from "@/lib/calendar/solarDate";
 import { getOccasionKey } from "@/lib/events/occasions";
-import type { PlannedReminder } from "@/lib/events/reminderPlan";
+import { MAX_LEAD_DAYS, type PlannedReminder } from "@/lib/events/reminderPlan";
+import { createRange } from "@/lib/math/range";
 import { createFormatters } from "@/lib/text/formatters";
 import type { Reminder } from "@/services/reminderScheduler";
 
@@ -12,9 +14,12 @@ export function formatReminders(plan: PlannedReminder[], triggerTime: string, i1
   const t = i18n.getFixedT<["events", "almanac"]>(null, ["events", "almanac"]);
   const formatters = createFormatters(i18n.t);
   const { formatTitle, formatCountdown } = createOccasionText(t, formatters);
+  // Lookups in i18next take most of this function's time.
+  const countdownsByLeadDays = createRange(0, MAX_LEAD_DAYS).map(formatCountdown);
 
   return plan.map(({ occasion, triggerDate }, index) => {
-    const body = `${formatCountdown(triggerDate, occasion.date)} · ${formatters.formatDate(occasion.date)}`;
+    const countdown = countdownsByLeadDays[countDaysBetween(triggerDate, occasion.date)];
+    const body = `${countdown} · ${formatters.formatDate(occasion.date)}`;
     return {
       id: getOccasionKey(occasion),
       title: formatTitle(occasion),

@@ -29,7 +29,7 @@ export interface GridDay {
   occasions: Occasion[];
 }
 
-export interface MonthGrid {
+interface MonthGrid {
   /** Four to six weeks from Monday to Sunday, except that the last week of 2100 ends on Friday 31 December. */
   weeks: GridDay[][];
   /** The occasions of the month itself, in date order. */
