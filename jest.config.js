@@ -1,3 +1,6 @@
+// A zone with DST, far from Vietnam, exposes any result that depends on the zone of the process.
+process.env.TZ = "America/Los_Angeles";
+
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/$1",
   "^@react-native-async-storage/async-storage$": "@react-native-async-storage/async-storage/jest/async-storage-mock",
