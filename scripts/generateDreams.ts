@@ -1,7 +1,7 @@
 // Adds the search terms to each dream. Normalizing them on the phone would take longer than one frame.
 import { writeFileSync } from "node:fs";
 
-import { createPhrase } from "@/lib/dreams/searchPhrase";
+import { createPhrase, splitWords } from "@/lib/text/searchPhrase";
 
 import { readCsvRecords } from "./support/csv";
 
@@ -11,6 +11,7 @@ const OUTPUT_PATH = "data/generated/dreams.json";
 // `synonyms` holds further search terms in any language, separated by semicolons. They are never displayed.
 const entries = readCsvRecords(SOURCE_PATH).map(({ synonyms, ...entry }) => {
   const terms = new Set([entry.north, entry.south, entry.en, entry.zh, ...synonyms.split(";").filter(Boolean)]);
-  return { ...entry, terms: createPhrase(`| ${[...terms].join(" | ")} |`) };
+  const delimitedWords = [...terms].flatMap((term) => [...splitWords(term), "|"]);
+  return { ...entry, terms: createPhrase(["|", ...delimitedWords]) };
 });
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(entries)}\n`);

@@ -36,8 +36,7 @@ export const DreamCategories = memo(function DreamCategories(): ReactNode {
           </View>
         </ScrollView>
       </View>
-      {/* The key resets the scroll offset. */}
-      <DreamList key={selectedFilter} sections={sections} />
+      <DreamList filterKey={selectedFilter} sections={sections} />
     </>
   );
 });

@@ -1,10 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
 import { Disclaimer } from "@/components/ui/Disclaimer";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { ScreenList } from "@/components/ui/List";
 import { Section } from "@/components/ui/Section";
-import { useContentPadding } from "@/hooks/useContentPadding";
 import type { DreamEntry } from "@/lib/dreams/dreamEntries";
 
 import { DreamCard } from "./DreamCard";
@@ -21,20 +19,17 @@ function createRows({ title, entries }: DreamSection): Row[] {
   return [{ type: "heading", key: title, title }, ...entryRows];
 }
 
-export function DreamList({ sections }: { sections: DreamSection[] }): ReactNode {
+export function DreamList({ sections, filterKey }: { sections: DreamSection[]; filterKey: string }): ReactNode {
   return (
-    <FlashList
+    <ScreenList
       data={sections.flatMap(createRows)}
+      filterKey={filterKey}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={({ item: row }) =>
         row.type === "heading" ? <Section title={row.title} color="dreams" /> : <DreamCard entry={row.entry} />
       }
-      ItemSeparatorComponent={ListSeparator}
       ListFooterComponent={Disclaimer}
-      contentContainerStyle={useContentPadding()}
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -39,6 +39,6 @@ export const DreamResults = memo(function DreamResults({ query, onChangeQuery }:
       </ScreenScrollView>
     );
   }
-  // The key resets the scroll offset, so the best match is always in view.
-  return <DreamList key={query} sections={[{ title: t("resultCount", { resultCount: entries.length }), entries }]} />;
+  const title = t("resultCount", { resultCount: entries.length });
+  return <DreamList filterKey={query} sections={[{ title, entries }]} />;
 });

@@ -11,7 +11,7 @@ interface HouseholdFormatters {
   /** "37 tuổi mụ" */
   formatAge: (lunarAge: number) => string;
   /** "Đông: Sinh Khí" */
-  formatLabelledValue: (label: string, value: string) => string;
+  formatLabeledValue: (label: string, value: string) => string;
   /** "Đông (Sinh Khí)" */
   formatAnnotatedValue: (value: string, note: string) => string;
 }
@@ -24,7 +24,7 @@ export function useHouseholdFormatters(): HouseholdFormatters {
       formatYear: (year) => t("formats.year", { year, yearName: formatYearName(year) }),
       formatBirthYear: (year) => t("formats.birthYear", { year, yearName: formatYearName(year) }),
       formatAge: (lunarAge) => t("formats.age", { lunarAge }),
-      formatLabelledValue: (label, value) => t("formats.labelledValue", { label, value }),
+      formatLabeledValue: (label, value) => t("formats.labeledValue", { label, value }),
       formatAnnotatedValue: (value, note) => t("formats.annotatedValue", { value, note }),
     }),
     [t, formatYearName],

@@ -22,12 +22,13 @@ const NA_YIN_ELEMENTS: readonly Element[] = [
 
 /** Returns the index 0..29 into `NA_YIN_IDS`. */
 export function getNaYinIndex(stemBranch: StemBranch): number {
-  return Math.floor(getCycleIndex(stemBranch) / 2);
+  // `>> 1` halves and rounds down. On Hermes a call of `Math.floor` costs more than the rest of the function.
+  return getCycleIndex(stemBranch) >> 1;
 }
 
 /** Returns the index 0..29 for a lunar year, counted in 60-year cycles from the Giáp Tý year 4. */
 export function getYearNaYinIndex(lunarYear: number): number {
-  return Math.floor(((lunarYear - 4) % 60) / 2);
+  return ((lunarYear - 4) % 60) >> 1;
 }
 
 export function getNaYinElement(naYinIndex: number): Element {

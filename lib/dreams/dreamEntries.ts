@@ -1,4 +1,4 @@
-import type { SearchPhrase } from "./searchPhrase";
+import type { SearchPhrase } from "@/lib/text/searchPhrase";
 
 /** In display order: the subjects that people look up most come first. */
 export const DREAM_CATEGORIES = [

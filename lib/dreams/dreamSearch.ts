@@ -1,15 +1,21 @@
+import { DREAM_STOP_WORDS } from "@/data/dreamStopWords";
+import { foldText } from "@/lib/text/folding";
+import { createPhrase, getTypedForm, type SearchPhrase, splitWords } from "@/lib/text/searchPhrase";
+
 import type { DreamEntry } from "./dreamEntries";
-import { createPhrase, removeStopWords, type SearchPhrase, splitWords } from "./searchPhrase";
 
 /** In UTF-16 code units. The cost of a search grows with the length of the query. */
 export const MAX_QUERY_LENGTH = 100;
+
+/** "mơ" and "mo" are stop words, but "mộ" (grave) is not. */
+const STOP_WORDS = new Set([...DREAM_STOP_WORDS, ...DREAM_STOP_WORDS.map(foldText)]);
 
 type Matcher = (terms: SearchPhrase) => boolean;
 
 /** Returns the entries that match `query` in either region or any language, best first. Ties keep their order. */
 export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[] {
   const words = splitWords(query);
-  const subjectWords = removeStopWords(words);
+  const subjectWords = words.filter((word) => !STOP_WORDS.has(word));
   const matchers = [
     ...createPhraseMatchers(words),
     ...createPhraseMatchers(subjectWords),
@@ -23,13 +29,8 @@ export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[]
 
 /** Every matcher needs a word of the entry to start with a word of the query, so one pass discards most entries. */
 function findCandidates(entries: DreamEntry[], words: string[]): DreamEntry[] {
-  const prefixes = words.map((word) => ` ${createPhrase(word).folded}`);
+  const prefixes = words.map((word) => ` ${foldText(word)}`);
   return entries.filter(({ terms }) => prefixes.some((prefix) => terms.folded.includes(prefix)));
-}
-
-/** Typed diacritics tell "chó" (dog) from "chợ" (market); "cho" may mean either. */
-function getTypedForm({ accented, folded }: SearchPhrase): keyof SearchPhrase {
-  return accented === folded ? "folded" : "accented";
 }
 
 function createSubstringMatcher(form: keyof SearchPhrase, substring: string): Matcher {
@@ -39,7 +40,7 @@ function createSubstringMatcher(form: keyof SearchPhrase, substring: string): Ma
 /** Best first: a whole term, whole words, the same with other diacritics, a prefix, then the words in any order. */
 function createPhraseMatchers(words: string[]): Matcher[] {
   if (words.length === 0) return [];
-  const phrase = createPhrase(words.join(" "));
+  const phrase = createPhrase(words);
   const typedForm = getTypedForm(phrase);
   return [
     createSubstringMatcher("accented", `| ${phrase.accented} |`),
@@ -60,7 +61,7 @@ function listWordRuns(words: string[], wordCount: number): string[] {
 /** Finds the subjects inside a sentence, longest first: "rắn cắn vào chân" gives "bị rắn cắn", then "rắn". */
 function createSentenceMatchers(words: string[]): Matcher[] {
   if (words.length < 2) return [];
-  const typedForm = getTypedForm(createPhrase(words.join(" ")));
+  const typedForm = getTypedForm(createPhrase(words));
   const wordPairs = listWordRuns(words, 2);
 
   function createWholeTermMatcher(wordCount: number): Matcher {

@@ -29,7 +29,7 @@ function formatTrigramPath(trigramIndex: number): string {
 export function CompassRose({ trigramIndex }: { trigramIndex: number }): ReactNode {
   const { t } = useTranslation(["household", "common"]);
   const { formatList } = useFormatters();
-  const { formatAnnotatedValue, formatLabelledValue } = useHouseholdFormatters();
+  const { formatAnnotatedValue, formatLabeledValue } = useHouseholdFormatters();
   const sectors = DIRECTIONS.map((direction, directionIndex) => {
     const mansion = getMansionAt(trigramIndex, directionIndex);
     return {
@@ -39,7 +39,7 @@ export function CompassRose({ trigramIndex }: { trigramIndex: number }): ReactNo
     };
   });
   const descriptions = sectors.map(({ directionName, mansionName, rating }) =>
-    formatLabelledValue(directionName, formatAnnotatedValue(mansionName, t(`ratings.${rating}`))),
+    formatLabeledValue(directionName, formatAnnotatedValue(mansionName, t(`ratings.${rating}`))),
   );
 
   return (

@@ -11,13 +11,13 @@ import { useHouseholdFormatters } from "../useHouseholdFormatters";
 /** Explains the four directions that have `rating` for the trigram. */
 export function MansionSection({ trigramIndex, rating }: { trigramIndex: number; rating: "good" | "bad" }): ReactNode {
   const { t } = useTranslation(["household", "common"]);
-  const { formatLabelledValue } = useHouseholdFormatters();
+  const { formatLabeledValue } = useHouseholdFormatters();
   const mansions = MANSION_IDS.filter((mansion) => getMansionRating(mansion) === rating);
 
   function describeMansion(mansion: MansionId): Finding {
     const direction = getMansionDirection(trigramIndex, mansion);
     return {
-      title: formatLabelledValue(t(`common:directions.${direction}`), t(`mansions.${mansion}.name`)),
+      title: formatLabeledValue(t(`common:directions.${direction}`), t(`mansions.${mansion}.name`)),
       subtitle: t(`mansions.${mansion}.gloss`),
       body: t(`mansions.${mansion}.meaning`),
       rating,

@@ -36,8 +36,8 @@ const HOUSE_PARTS = [
 /** Draws one part of a house for each of the three `findings`: solid when the rule passes, dashed when it fails. */
 export function HouseDiagram({ findings }: { findings: Finding[] }): ReactNode {
   const { formatList } = useFormatters();
-  const { formatLabelledValue } = useHouseholdFormatters();
-  const label = formatList(findings.map(({ title, verdict }) => formatLabelledValue(title, verdict)));
+  const { formatLabeledValue } = useHouseholdFormatters();
+  const label = formatList(findings.map(({ title, verdict }) => formatLabeledValue(title, verdict)));
   return (
     <Diagram label={label} height={DIAGRAM_HEIGHT}>
       {findings.map(({ title, verdict, rating }, index) => {

@@ -27,12 +27,12 @@ interface YearCellProps {
 
 function YearCell({ year, rating, onPress }: YearCellProps): ReactNode {
   const { t } = useTranslation("household");
-  const { formatLabelledValue } = useHouseholdFormatters();
+  const { formatLabeledValue } = useHouseholdFormatters();
   const verdict = rating ? t(`house.ratings.${rating}`) : t("targetYear.tooYoung");
   return (
     <View className="min-w-[16.6%] p-0.5">
       <Touchable
-        aria-label={formatLabelledValue(String(year), verdict)}
+        aria-label={formatLabeledValue(String(year), verdict)}
         onPress={onPress}
         className="min-h-14 items-center justify-center rounded-control border"
         style={getTintStyle(rating ?? "neutral")}

@@ -14,13 +14,13 @@ import { useHouseholdFormatters } from "../useHouseholdFormatters";
 export function NaYinCard({ entry: { naYinIndex, years } }: { entry: NaYinEntry }): ReactNode {
   const { t } = useTranslation(["naYin", "common"]);
   const { formatList, formatYearName } = useFormatters();
-  const { formatLabelledValue } = useHouseholdFormatters();
+  const { formatLabeledValue } = useHouseholdFormatters();
   const id = NA_YIN_IDS[naYinIndex];
   const element = getNaYinElement(naYinIndex);
   const yangYears = years.filter((year) => year % 2 === 0);
   const yinYears = years.filter((year) => year % 2 === 1);
   const yearLines = [yangYears, yinYears].map((sameNameYears) =>
-    formatLabelledValue(formatYearName(sameNameYears[0]), formatList(sameNameYears.map(String))),
+    formatLabeledValue(formatYearName(sameNameYears[0]), formatList(sameNameYears.map(String))),
   );
   const matchingProfiles = useProfiles().filter(
     ({ birthDate }) => getYearNaYinIndex(convertSolarToLunar(birthDate).year) === naYinIndex,

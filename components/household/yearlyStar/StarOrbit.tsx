@@ -25,13 +25,13 @@ interface StarOrbitProps {
 export function StarOrbit({ firstYear, starIndexes }: StarOrbitProps): ReactNode {
   const { t } = useTranslation("household");
   const { formatList, formatYearName } = useFormatters();
-  const { formatAnnotatedValue, formatLabelledValue } = useHouseholdFormatters();
+  const { formatAnnotatedValue, formatLabeledValue } = useHouseholdFormatters();
   const nodes = starIndexes.map((starIndex, yearOffset) => {
     const { id, rating } = YEARLY_STARS[starIndex];
     return { year: String(firstYear + yearOffset), name: t(`yearlyStar.stars.${id}.name`), rating };
   });
   const descriptions = nodes.map(({ year, name, rating }) =>
-    formatLabelledValue(year, formatAnnotatedValue(name, t(`ratings.${rating}`))),
+    formatLabeledValue(year, formatAnnotatedValue(name, t(`ratings.${rating}`))),
   );
 
   return (
