@@ -12,7 +12,7 @@ import { normalizeText } from "@/lib/text/folding";
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-export default function DreamsScreen(): ReactNode {
+export default function DreamsRoute(): ReactNode {
   const { t } = useTranslation("dreams");
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(normalizeText(searchText), SEARCH_DEBOUNCE_MS);

@@ -6,7 +6,7 @@ import { NumerologyReading } from "@/components/numerology/NumerologyReading";
 import { useNumerologyForm } from "@/components/numerology/useNumerologyForm";
 import { Screen } from "@/components/ui/Screen";
 
-export default function NumerologyScreen(): ReactNode {
+export default function NumerologyRoute(): ReactNode {
   const { t } = useTranslation("numerology");
   const form = useNumerologyForm();
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DivinationScreen } from "@/components/history/DivinationScreen";
+import { DivinationScreen } from "@/components/divination/DivinationScreen";
 import { DeckIllustration } from "@/components/tarot/DeckIllustration";
 import { SpreadView } from "@/components/tarot/SpreadView";
 import { dealCelticCross } from "@/lib/tarot/celticCross";

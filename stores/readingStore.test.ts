@@ -49,6 +49,7 @@ test.each([
   ["a line value of 5", { ...SAVED_CAST, payload: { lines: [5, 7, 7, 7, 7, 7] } }],
   ["the payload of the other kind", { ...SAVED_CAST, payload: SAVED_SPREAD.payload }],
   ["a malformed createdAt", { ...SAVED_CAST, createdAt: "yesterday" }],
+  ["a utcOffsetMinutes of one day", { ...SAVED_CAST, utcOffsetMinutes: 1440 }],
   ["nine cards", { ...SAVED_SPREAD, payload: { cards: SAVED_SPREAD.payload.cards.slice(0, 9) } }],
   ["card index 78", buildSpread({ index: 78 })],
   ["a repeated card", buildSpread({ index: otherCards[0].index })],

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 
 import { isLineValue, LINE_COUNT, type LineValue } from "@/lib/iching/lines";
+import { MAX_OFFSET_MINUTES, MIN_OFFSET_MINUTES, TIME_PATTERN } from "@/lib/birth/birthTime";
 import { type DealtCard, SPREAD_POSITION_IDS } from "@/lib/tarot/celticCross";
 import { TAROT_CARD_IDS } from "@/lib/tarot/deck";
 
@@ -14,6 +15,8 @@ export type Reading<Result extends ReadingResult = ReadingResult> = Result & {
   id: string;
   /** The ISO 8601 instant, in UTC, of the cast or shuffle. */
   createdAt: string;
+  /** The device's offset at `createdAt`, so that travel or a DST change does not shift the displayed time. */
+  utcOffsetMinutes: number;
   question: string | null;
   note: string | null;
 };
@@ -35,6 +38,7 @@ const cardsSchema = z
 const baseSchema = z.object({
   id: z.string().min(1),
   createdAt: z.string().datetime({ precision: 3 }),
+  utcOffsetMinutes: z.number().min(MIN_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES),
   question: z.string().nullable(),
   note: z.string().nullable(),
 });

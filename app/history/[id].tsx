@@ -35,7 +35,7 @@ export default function SavedReadingRoute(): ReactNode {
         reading && <IconButton icon="trash-outline" label={t("delete.action")} onPress={() => setIsConfirming(true)} />
       }
     >
-      {reading && <SavedReading reading={reading} />}
+      {reading && <SavedReading key={reading.id} reading={reading} />}
       {!reading && !isDeleted && <MissingReading state={store} />}
       {isConfirming && (
         <ConfirmSheet

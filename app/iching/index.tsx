@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DivinationScreen } from "@/components/history/DivinationScreen";
+import { DivinationScreen } from "@/components/divination/DivinationScreen";
 import { CastView } from "@/components/iching/CastView";
 import { CoinsIllustration } from "@/components/iching/CoinsIllustration";
 import { HubRow } from "@/components/ui/HubRow";
@@ -27,7 +27,7 @@ export default function IChingRoute(): ReactNode {
         subtitle={t("browser.subtitle")}
         gradient={LOOKUP_GRADIENTS.iching}
         emblem={<Icon name="book-outline" size={28} />}
-        onPress={() => router.push("/iching/hexagrams")}
+        onPress={() => router.navigate("/iching/hexagrams")}
       />
     </DivinationScreen>
   );

@@ -1,15 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { ScreenList } from "@/components/ui/List";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Spinner } from "@/components/ui/Spinner";
 import { StorageNotice } from "@/components/ui/StorageNotice";
-import { useContentPadding } from "@/hooks/useContentPadding";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { type Reading, useReadingStore } from "@/stores/readingStore";
 
@@ -31,16 +29,14 @@ function EmptyHistory({ suggestedKind }: { suggestedKind: Reading["kind"] }): Re
 
 export function ReadingList(): ReactNode {
   const { t } = useTranslation("history");
-  const contentPadding = useContentPadding();
   const store = useLoadedStore(useReadingStore);
   const [kindFilter, setKindFilter] = useState<(typeof KIND_FILTERS)[number]>("all");
   return (
-    <FlashList
+    <ScreenList
       data={store.items.filter((reading) => kindFilter === "all" || reading.kind === kindFilter)}
       keyExtractor={(reading) => reading.id}
       getItemType={(reading) => reading.kind}
       renderItem={({ item }) => <ReadingRow reading={item} />}
-      ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <StorageNotice state={store} />
@@ -58,8 +54,6 @@ export function ReadingList(): ReactNode {
       ListEmptyComponent={
         store.status === "ready" ? <EmptyHistory suggestedKind={kindFilter === "all" ? "iching" : kindFilter} /> : null
       }
-      contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -53,7 +53,7 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactNode {
   const readingTime = useReadingTime(reading);
   const { thumbnail, title } = renderPreview(reading);
   return (
-    <Card compact onPress={() => router.push(`/history/${reading.id}`)} className="flex-row items-center gap-3">
+    <Card compact onPress={() => router.navigate(`/history/${reading.id}`)} className="flex-row items-center gap-3">
       {thumbnail}
       <View className="flex-1">
         <Text variant="label" color={reading.kind}>

@@ -7,14 +7,17 @@ import { Button } from "@/components/ui/Button";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import { normalizeReadingText } from "@/lib/history/readingText";
 import type { Reading } from "@/stores/readingStore";
 
-import { NoteEditor } from "./NoteEditor";
+import { NoteSheet } from "./NoteSheet";
 import { useReadingTime } from "./useReadingTime";
 import { UserTextCard } from "./UserTextCard";
 
 function ReadingNote({ reading }: { reading: Reading }): ReactNode {
   const { t } = useTranslation("history");
+  const [noteText, setNoteText] = useState(reading.note ?? "");
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const openEditor = (): void => setIsEditorOpen(true);
   return (
@@ -28,12 +31,16 @@ function ReadingNote({ reading }: { reading: Reading }): ReactNode {
           action={<IconButton icon="create-outline" color="action" label={t("note.edit")} onPress={openEditor} />}
         />
       )}
-      <NoteEditor
-        title={t("note.title")}
-        reading={reading}
-        isOpen={isEditorOpen}
-        onClose={() => setIsEditorOpen(false)}
-      />
+      {isEditorOpen && (
+        <NoteSheet
+          title={t("note.title")}
+          reading={reading}
+          noteText={noteText}
+          onChangeNoteText={setNoteText}
+          onClose={() => setIsEditorOpen(false)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={normalizeReadingText(noteText) !== reading.note} />
     </>
   );
 }

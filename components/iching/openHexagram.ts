@@ -3,5 +3,5 @@ import { router } from "expo-router";
 import type { Hexagram } from "@/lib/iching/hexagram";
 
 export function openHexagram(hexagram: Hexagram): void {
-  router.push(`/iching/hexagrams/${hexagram.kingWenNumber}`);
+  router.navigate(`/iching/hexagrams/${hexagram.kingWenNumber}`);
 }

@@ -12,7 +12,7 @@ import type { Reduction } from "@/lib/numerology/reduction";
 
 import { formatRulingNumber } from "./formatting";
 import { NumberCard } from "./NumberCard";
-import { Working } from "./Working";
+import { Calculation } from "./Calculation";
 
 function RulingNumberCard({ rulingNumber }: { rulingNumber: Reduction<RulingNumber> }): ReactNode {
   const { t } = useTranslation("numerology");
@@ -43,7 +43,7 @@ function RulingNumberCard({ rulingNumber }: { rulingNumber: Reduction<RulingNumb
         </View>
       </View>
       <Text color="secondary">{t(`rulingNumber.meanings.${rulingNumber.value}`)}</Text>
-      <Working name={name} method={t("rulingNumber.method")} total={rulingNumber} />
+      <Calculation name={name} method={t("rulingNumber.method")} total={rulingNumber} />
     </Card>
   );
 }

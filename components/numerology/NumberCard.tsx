@@ -5,17 +5,17 @@ import { ReadingCard } from "@/components/ui/ReadingCard";
 import { Text } from "@/components/ui/Text";
 import { getTintStyle } from "@/constants/colors";
 
-import { Working, type WorkingProps } from "./Working";
+import { Calculation, type CalculationProps } from "./Calculation";
 
-interface NumberCardProps extends WorkingProps {
+interface NumberCardProps extends CalculationProps {
   /** What this number describes, whatever its value. */
   subtitle: string;
   meaning: string;
 }
 
-/** One number with the meaning of its value and its working. */
-export function NumberCard({ subtitle, meaning, ...workingProps }: NumberCardProps): ReactNode {
-  const { name, total } = workingProps;
+/** One number with the meaning of its value and its calculation. */
+export function NumberCard({ subtitle, meaning, ...calculationProps }: NumberCardProps): ReactNode {
+  const { name, total } = calculationProps;
   const figure = (
     <View
       accessible
@@ -31,7 +31,7 @@ export function NumberCard({ subtitle, meaning, ...workingProps }: NumberCardPro
   );
   return (
     <ReadingCard title={name} subtitle={subtitle} body={meaning} leading={figure}>
-      <Working {...workingProps} />
+      <Calculation {...calculationProps} />
     </ReadingCard>
   );
 }

@@ -19,11 +19,23 @@ captureScreen("iching-save", {
     await clickButton(page, t("actions.save"));
   },
 });
+captureScreen("iching-discard", {
+  url: "/iching",
+  prepareScreen: async (page, t) => {
+    await page.getByLabel(t("history:question.label")).fill(cast.question);
+    await clickButton(page, t("iching:cast"));
+    await clickButton(page, t("iching:restart"));
+  },
+});
 captureScreen("iching-list", { url: "/iching/hexagrams" });
 captureScreen("iching-hexagram", { url: "/iching/hexagrams/61" });
 captureScreen("iching-not-found", { url: "/iching/hexagrams/65" });
 
 captureScreen("tarot-question", { url: "/tarot" });
+captureScreen("tarot-question-too-long", {
+  url: "/tarot",
+  prepareScreen: (page, t) => page.getByLabel(t("history:question.label")).fill(cast.question.repeat(6)),
+});
 captureScreen("tarot-dealt", { url: "/tarot", prepareScreen: (page, t) => clickButton(page, t("tarot:shuffle")) });
 captureScreen("tarot-revealed", {
   url: "/tarot",
@@ -41,6 +53,12 @@ captureScreen("tarot-card", {
 captureScreen("history-empty", { url: "/history" });
 captureScreen("history-list", { url: "/history", records });
 captureScreen("history-cast", { url: `/history/${cast.id}`, records });
+captureScreen("history-spread", { url: `/history/${spread.id}`, records });
+captureScreen("history-note", {
+  url: `/history/${cast.id}`,
+  records,
+  prepareScreen: (page, t) => clickButton(page, t("history:note.edit")),
+});
 captureScreen("history-not-found", { url: "/history/unknown" });
 captureScreen("history-delete", {
   url: `/history/${spread.id}`,

@@ -11,12 +11,14 @@ function createRecords(name: string, birthDate: string): Record<string, unknown>
 captureScreen("numerology-empty", { url });
 captureScreen("numerology-reading", { url, records: createRecords("Đặng Thúy Vy", "1978-03-29") });
 captureScreen("numerology-no-latin-letters", { url, records: createRecords("王小明", "1999-11-11") });
-captureScreen("numerology-working", {
+captureScreen("numerology-calculation", {
   url,
   records: createRecords("Nguyễn Thị Mỹ", "1980-01-03"),
   prepareScreen: async (page, t) => {
     for (const numberId of ["rulingNumber", "lifePath", "expression"]) {
-      await page.getByLabel(t("numerology:working.toggleLabel", { name: t(`numerology:${numberId}.name`) })).click();
+      await page
+        .getByLabel(t("numerology:calculation.toggleLabel", { name: t(`numerology:${numberId}.name`) }))
+        .click();
     }
   },
 });

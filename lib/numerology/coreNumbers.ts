@@ -16,7 +16,7 @@ interface CoreNumbers {
 }
 
 /**
- * Returns only the values. The functions of `dateNumbers` and `nameNumbers` return each with its working.
+ * Returns only the values. The functions of `dateNumbers` and `nameNumbers` return each with its calculation.
  * @param birthDate The Gregorian date, `YYYY-MM-DD`.
  * @throws RangeError when `birthDate` is malformed or outside 1900–2100.
  */

@@ -9,7 +9,7 @@ import {
   splitDigits,
 } from "./reduction";
 
-/** The order in which the working lists a date. */
+/** The order in which the calculation lists a date. */
 const DATE_FIELDS = ["day", "month", "year"] as const;
 const RULING_STOP_VALUES = [10, 11, 22] as const;
 

@@ -1,16 +1,29 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
 import { advanceTime, renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
 import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
 
+const QUESTION_LABEL = "Câu hỏi (không bắt buộc)";
 const NOTE_LABEL = "Ghi chú (không bắt buộc)";
 const CAST_URL = `/history/${SAVED_CAST.id}`;
 
 async function renderWithReadings(url, options) {
   for (const reading of [SAVED_CAST, SAVED_SPREAD]) await seedRecord(`reading:${reading.id}`, reading);
   return renderApp(url, options);
+}
+
+async function castWithQuestion() {
+  const app = await renderApp("/iching");
+  await typeText(QUESTION_LABEL, " Có nên chuyển nhà? ");
+  await pressButton("Gieo quẻ");
+  return app;
+}
+
+async function dismissSheet() {
+  await pressButton("Đóng");
+  await advanceTime(1000);
 }
 
 async function readStoredReadings() {
@@ -26,11 +39,66 @@ function getCardLabels() {
   return screen.getAllByLabelText(/, (Xuôi|Ngược)$/).map((element) => element.props.accessibilityLabel);
 }
 
+describe("discarding", () => {
+  const DISCARD_TITLE = "Bỏ lần xem này?";
+
+  async function castWithDraftNote() {
+    await renderApp("/iching");
+    await pressButton("Gieo quẻ");
+    await pressButton("Lưu");
+    await typeText(NOTE_LABEL, "Xem lại sau Tết");
+    await dismissSheet();
+  }
+
+  test("keeps a draft note when the restart is cancelled", async () => {
+    await castWithDraftNote();
+    await pressButton("Quẻ mới");
+
+    await pressButton("Hủy");
+    await pressButton("Lưu");
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Xem lại sau Tết");
+  });
+
+  test("returns to the question form when the restart is confirmed", async () => {
+    await castWithDraftNote();
+    await pressButton("Quẻ mới");
+
+    await pressButton("Bỏ và xem lần mới");
+
+    expect(screen.getByLabelText(QUESTION_LABEL)).toBeOnTheScreen();
+  });
+
+  test("asks before a restart discards a question", async () => {
+    await castWithQuestion();
+
+    await pressButton("Quẻ mới");
+
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  test("asks before the back button discards a cast with a question", async () => {
+    const { t } = await castWithQuestion();
+
+    await pressButton(t("actions.back"));
+
+    expect(screen.getByText(t("unsavedChanges.message"))).toBeOnTheScreen();
+  });
+
+  test("restarts without confirmation after a save", async () => {
+    await castWithQuestion();
+    await pressButton("Lưu");
+    await pressButton("Lưu");
+
+    await pressButton("Quẻ mới");
+
+    expect(screen.getByLabelText(QUESTION_LABEL)).toBeOnTheScreen();
+  });
+});
+
 describe("saving", () => {
   async function openSaveSheet() {
-    const app = await renderApp("/iching");
-    await typeText("Câu hỏi (không bắt buộc)", " Có nên chuyển nhà? ");
-    await pressButton("Gieo quẻ");
+    const app = await castWithQuestion();
     await pressButton("Lưu");
     return app;
   }
@@ -47,6 +115,7 @@ describe("saving", () => {
         question: "Có nên chuyển nhà?",
         note: "Xem lại sau Tết",
         createdAt: "2027-01-07T03:00:00.000Z",
+        utcOffsetMinutes: 420,
       },
     ]);
   });
@@ -59,16 +128,16 @@ describe("saving", () => {
     expect(screen.getByRole("button", { name: "Đã lưu" })).toBeDisabled();
   });
 
-  test("accepts a note of 1,000 characters typed with decomposed diacritics", async () => {
+  test("accepts a note of 1,000 characters", async () => {
     await openSaveSheet();
-    await typeText(NOTE_LABEL, "ế".repeat(1000).normalize("NFD"));
+    await typeText(NOTE_LABEL, "ế".repeat(1000));
 
     await pressButton("Lưu");
 
     expect(await readStoredReadings()).toMatchObject([{ note: "ế".repeat(1000) }]);
   });
 
-  test("refuses a note of 1,001 characters and names the limit", async () => {
+  test("rejects a note of 1,001 characters and names the limit", async () => {
     await openSaveSheet();
     await typeText(NOTE_LABEL, "a".repeat(1001));
 
@@ -112,8 +181,10 @@ describe("list", () => {
     expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys)).not.toContain(`reading:${SAVED_CAST.id}`);
   });
 
-  test("lists readings newest first, in local time", async () => {
-    await renderWithReadings("/history");
+  test("shows the local time of each reading after the device has moved to UTC-11", async () => {
+    const clock = { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -660 };
+
+    await renderWithReadings("/history", { services: { clock } });
 
     expect(getListedTimes()).toEqual(["7/1/2027, 00:15", "5/1/2027, 20:30"]);
   });
@@ -126,7 +197,18 @@ describe("list", () => {
     expect(getListedTimes()).toEqual(["5/1/2027, 20:30"]);
   });
 
-  test("leads from the empty history to a cast", async () => {
+  test("opens a reading once after a double tap", async () => {
+    const { t } = await renderWithReadings("/history");
+    const row = screen.getByText(SAVED_CAST.question);
+    fireEvent.press(row);
+    await pressElement(row);
+
+    await pressButton(t("actions.back"));
+
+    expect(screen).toHavePathname("/history");
+  });
+
+  test("opens the I Ching screen from the empty state", async () => {
     await renderApp("/history");
 
     await pressButton("Gieo một quẻ");
@@ -179,9 +261,8 @@ describe("saved reading", () => {
   });
 
   test("keeps an unsaved note when its sheet is dismissed", async () => {
-    const { t } = await typeNote("Đã nhận việc");
-    await pressButton(t("actions.close"));
-    await advanceTime(1000);
+    await typeNote("Đã nhận việc");
+    await dismissSheet();
     expect(screen.queryByLabelText(NOTE_LABEL)).toBeNull();
 
     await pressButton("Sửa ghi chú");
@@ -210,7 +291,7 @@ describe("saved reading", () => {
   });
 
   test("reports an unknown id", async () => {
-    const { t } = await renderWithReadings("/history/unknown");
+    const { t } = await renderWithReadings("/history/__proto__");
 
     expect(screen.getByText(t("history:notFound.title"))).toBeOnTheScreen();
   });

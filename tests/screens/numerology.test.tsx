@@ -27,7 +27,7 @@ describe("name numbers", () => {
     expect(screen.getByLabelText("Số nhân cách: 1")).toBeOnTheScreen();
   });
 
-  test("expand to their working", async () => {
+  test("expand to their calculation", async () => {
     await renderWithProfile({ name: "Đặng Thúy Vy" });
     await pressElement(screen.getByLabelText("Cách tính: Số sứ mệnh"));
     expect(screen.getByText("4 + 1 + 5 + 7 = 17")).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UserTextCard } from "@/components/history/UserTextCard";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenFrame, ScreenScrollView } from "@/components/ui/Screen";
@@ -12,7 +13,6 @@ import type { Reading, ReadingResult } from "@/stores/readingStore";
 
 import { QuestionForm } from "./QuestionForm";
 import { ReadingActions } from "./ReadingActions";
-import { UserTextCard } from "./UserTextCard";
 
 interface DivinationScreenProps<Result extends ReadingResult> {
   title: string;
@@ -40,6 +40,7 @@ export function DivinationScreen<Result extends ReadingResult>(props: Divination
       // The id is fixed at the draw, so that a repeated save cannot create a second record.
       id: randomSource.createUuid(),
       createdAt: new Date(clock.getNowMillis()).toISOString(),
+      utcOffsetMinutes: clock.getUtcOffsetMinutes(),
       question,
       note: null,
     });
@@ -48,7 +49,7 @@ export function DivinationScreen<Result extends ReadingResult>(props: Divination
   return (
     <ScreenFrame
       title={title}
-      actions={<IconButton icon="time-outline" label={t("title")} onPress={() => router.push("/history")} />}
+      actions={<IconButton icon="time-outline" label={t("title")} onPress={() => router.navigate("/history")} />}
     >
       {reading === null ? (
         <ScreenScrollView key="form">

@@ -9,22 +9,22 @@ import type { Reduction } from "@/lib/numerology/reduction";
 
 import { formatEquations } from "./formatting";
 
-interface WorkingStep {
+interface CalculationStep {
   label: string;
   reduction: Reduction;
 }
 
-export interface WorkingProps {
+export interface CalculationProps {
   /** The name of the number. */
   name: string;
   /** The rule, in words. */
   method: string;
   /** The reductions that `total` adds up, such as one for each word of a name. */
-  steps?: WorkingStep[];
+  steps?: CalculationStep[];
   total: Reduction;
 }
 
-function StepRow({ label, reduction }: WorkingStep): ReactNode {
+function StepRow({ label, reduction }: CalculationStep): ReactNode {
   return (
     <View className="rounded-control bg-subtle px-3 py-2">
       <Text variant="labelStrong" color="numerology">
@@ -38,19 +38,19 @@ function StepRow({ label, reduction }: WorkingStep): ReactNode {
 }
 
 /** The last row of a card, which expands to the rule and the sums behind its number. */
-export function Working({ name, method, steps = [], total }: WorkingProps): ReactNode {
+export function Calculation({ name, method, steps = [], total }: CalculationProps): ReactNode {
   const { t } = useTranslation("numerology");
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View className="-mb-3 mt-1 border-t border-hairline">
       <Touchable
-        aria-label={t("working.toggleLabel", { name })}
+        aria-label={t("calculation.toggleLabel", { name })}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-11 flex-row items-center justify-between gap-2"
       >
         <Text variant="labelStrong" color="numerology" className="shrink">
-          {t("working.title")}
+          {t("calculation.title")}
         </Text>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={16} color="numerology" />
       </Touchable>
@@ -62,7 +62,7 @@ export function Working({ name, method, steps = [], total }: WorkingProps): Reac
           {steps.map((step, index) => (
             <StepRow key={index} {...step} />
           ))}
-          <StepRow label={t("working.total")} reduction={total} />
+          <StepRow label={t("calculation.total")} reduction={total} />
         </View>
       )}
     </View>
