@@ -43,6 +43,12 @@ describe("resolveBirthDateEntry", () => {
     expect(resolveBirthDateEntry(buildEntry("lunar", "1/4/2020", { leap }), null).date).toBe(expectedDate);
   });
 
+  test("rejects day 30 of a short leap month that only the calendar then in use had", () => {
+    const entry = buildEntry("lunar", "30/2/1917", { leap: true });
+
+    expect(resolveBirthDateEntry(entry, null).error).toBe("nonexistentDay");
+  });
+
   test("ignores leap in a month that is not repeated", () => {
     expect(resolveBirthDateEntry(buildEntry("lunar", "1/1/2020", { leap: true }), null).date).toBe("2020-01-25");
   });

@@ -1,5 +1,11 @@
-import { convertSolarToLunar, findLunarDateError, type LunarDateError } from "@/lib/calendar/lunarCalendar";
-import { findDateError, formatSolarDate, parseSolarDate, type SolarDate } from "@/lib/calendar/solarDate";
+import { convertSolarToLunar, findLunarDateError } from "@/lib/calendar/lunarCalendar";
+import {
+  type DateError,
+  findDateError,
+  formatSolarDate,
+  parseSolarDate,
+  type SolarDate,
+} from "@/lib/calendar/solarDate";
 import { foldText } from "@/lib/text/folding";
 
 import {
@@ -24,7 +30,7 @@ export interface BirthDateEntry {
   calendarVersion: CalendarVersion;
 }
 
-export type BirthDateError = LunarDateError | "incomplete";
+export type BirthDateError = DateError | "incomplete" | "nonexistentDay";
 
 export interface BirthDateResolution {
   /** Null exactly when `error` is set. */
@@ -55,7 +61,7 @@ function parseEntry(entry: BirthDateEntry): SolarDate {
   return { year: parseDigits(entry.year), month: parseDigits(entry.month), day: parseDigits(entry.day) };
 }
 
-function rejectEntry(error: BirthDateError | null): BirthDateResolution {
+function rejectEntry(error: BirthDateError): BirthDateResolution {
   return { date: null, error, solarDateOptions: [] };
 }
 
@@ -74,7 +80,11 @@ function resolveSolarEntry(entry: BirthDateEntry): BirthDateResolution {
 function resolveLunarEntry(entry: BirthDateEntry, zoneId: string | null): BirthDateResolution {
   const lunarDate = { ...parseEntry(entry), leap: entry.leap && isRepeatedMonth(entry, zoneId) };
   const solarDateOptions = listSolarDateOptions(lunarDate, zoneId);
-  if (solarDateOptions.length === 0) return rejectEntry(findLunarDateError(lunarDate));
+  if (solarDateOptions.length === 0) {
+    // `leap` is set only in a month that one of the calendars repeats, so any other error concerns the day.
+    const error = findLunarDateError(lunarDate);
+    return rejectEntry(error === "malformed" || error === "outOfRange" ? error : "nonexistentDay");
+  }
 
   const chosenOption = solarDateOptions.find((option) => option.calendarVersion === entry.calendarVersion);
   return { date: (chosenOption ?? solarDateOptions[0]).date, error: null, solarDateOptions };

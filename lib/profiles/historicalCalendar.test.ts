@@ -1,3 +1,8 @@
+import { LunarYear } from "lunar-typescript";
+
+import { convertDayNumberToDate } from "@/lib/calendar/solarDate";
+import { createRange } from "@/lib/math/range";
+
 import { findHistoricalLunarDate, listSolarDateOptions } from "./historicalCalendar";
 
 const TET_1968 = { year: 1968, month: 1, day: 1, leap: false };
@@ -21,6 +26,25 @@ describe("listSolarDateOptions", () => {
     expect(listSolarDateOptions({ ...TET_1968, year }, zoneId).map((option) => option.date)).toEqual(expectedDates);
   });
 
+  test.each([
+    [10, 1914, "1914-11-17"],
+    [1, 1916, "1916-02-03"],
+    [10, 1920, "1920-11-10"],
+  ])("lists one date for month %i of %i, where Beijing mean time agreed with UTC+7", (month, year, date) => {
+    expect(listSolarDateOptions({ year, month, day: 1, leap: false }, "Asia/Hanoi")).toMatchObject([{ date }]);
+  });
+
+  test("lists first the date of lunar-typescript's Chinese calendar, for every month of 1900–1967", () => {
+    const months = createRange(1900, 1967).flatMap((year) => LunarYear.fromYear(year).getMonthsInYear());
+
+    const firstDates = months.map((month) => {
+      const lunarDate = { year: month.getYear(), month: Math.abs(month.getMonth()), day: 1, leap: month.isLeap() };
+      return listSolarDateOptions(lunarDate, "Asia/Hanoi")[0].date;
+    });
+
+    expect(firstDates).toEqual(months.map((month) => convertDayNumberToDate(month.getFirstJulianDay())));
+  });
+
   test("accepts a day that exists only in the calendar then in use", () => {
     expect(listSolarDateOptions({ year: 1967, month: 12, day: 30, leap: false }, "Asia/Ho_Chi_Minh")).toEqual([
       { calendarVersion: "historical", date: "1968-01-29" },
@@ -35,6 +59,10 @@ describe("findHistoricalLunarDate", () => {
 
   test("returns null when the calendars agree", () => {
     expect(findHistoricalLunarDate("1970-06-15", "Asia/Ho_Chi_Minh")).toBeNull();
+  });
+
+  test("returns null where Beijing mean time agreed with UTC+7", () => {
+    expect(findHistoricalLunarDate("1916-02-03", "Asia/Hanoi")).toBeNull();
   });
 
   test("returns null where the current calendar was already in use", () => {

@@ -66,7 +66,7 @@ describe("resolveLocalTime", () => {
     },
   );
 
-  test("throws RangeError for a zone that is not bundled", () => {
-    expect(() => resolveLocalTime("Asia/Unknown", "1990-01-01T10:00")).toThrow(RangeError);
+  test.each(["Asia/Unknown", "constructor"])("throws RangeError for zoneId %p, which is not bundled", (zoneId) => {
+    expect(() => resolveLocalTime(zoneId, "1990-01-01T10:00")).toThrow(RangeError);
   });
 });

@@ -1,3 +1,5 @@
+import zoneIds from "@/data/generated/zoneIds.json";
+
 /** One period of a zone's history. It starts where the previous rule ends. */
 export interface ZoneRule {
   zoneId: string;
@@ -26,9 +28,9 @@ export interface PackedZone {
 const rulesByZoneId = new Map<string, ZoneRule[]>();
 
 function decodeZone(zoneId: string): ZoneRule[] {
-  const packedZones: Partial<Record<string, PackedZone>> = require("@/data/generated/zoneRules.json");
+  if (!zoneIds.includes(zoneId)) throw new RangeError(`zoneId must be a bundled zone; received "${zoneId}"`);
+  const packedZones: Record<string, PackedZone> = require("@/data/generated/zoneRules.json");
   const packedZone = packedZones[zoneId];
-  if (packedZone === undefined) throw new RangeError(`zoneId must be a bundled zone; received "${zoneId}"`);
 
   let untilUtc = 0;
   return packedZone.pairIndexes.map((pairIndex, ruleIndex) => {
