@@ -11,7 +11,7 @@ export interface Billing {
   /** Returns the plans on sale, at least one, in the order of `PLANS`. */
   getProducts: () => Promise<Product[]>;
   purchase: (plan: Plan) => Promise<PurchaseResult>;
-  /** Returns what the store account owns, without a prompt. An empty list is a confirmed answer. */
+  /** Returns what the store account owns, without a prompt. An empty list confirms that it owns nothing. */
   getReceipts: () => Promise<Receipt[]>;
   /** Like `getReceipts`, but may ask the user to sign in, so only a tap may call it. */
   restore: () => Promise<Receipt[]>;

@@ -41,6 +41,23 @@ describe("getReceipts", () => {
     storeModule.getProducts = () => Promise.reject(new Error("network error"));
     await expect(billing.getReceipts()).rejects.toThrow("network error");
   });
+
+  describe("after a purchase that the store's cache lacks", () => {
+    beforeEach(async () => {
+      storeModule.getPurchases = async () => [];
+      await billing.purchase("yearly");
+    });
+
+    test("includes it within the first minute", async () => {
+      jest.advanceTimersByTime(59_999);
+      expect(await billing.getReceipts()).toMatchObject([{ plan: "yearly" }]);
+    });
+
+    test("omits it after one minute", async () => {
+      jest.advanceTimersByTime(60_000);
+      expect(await billing.getReceipts()).toEqual([]);
+    });
+  });
 });
 
 test.each([
@@ -54,7 +71,7 @@ test.each([
 
 describe("the timeout", () => {
   test.each(["getProducts", "getReceipts", "restore", "purchase"])(
-    "rejects %s when the store does not answer for 10 seconds",
+    "rejects %s when the store does not respond for 10 seconds",
     async (methodName) => {
       storeModule.setMode("timeout");
       const assertion = expect(billing[methodName]("yearly")).rejects.toThrow("exceeded 10000 ms");

@@ -2,9 +2,12 @@ import { type Plan, PLANS, type Product, PRODUCT_IDS } from "@/lib/premium/plans
 import type { Receipt } from "@/lib/premium/receipt";
 
 import type { Billing, PurchaseResult } from "./billing";
-import type { StoreBillingModule } from "./storeBillingModule";
+import type { StoreBillingModule, StorePurchase } from "./storeBillingModule";
 
 const STORE_TIMEOUT_MS = 10_000;
+
+/** Closing a payment sheet starts a refresh, and for this long the store's cache may still lack the new purchase. */
+const PURCHASE_PROPAGATION_MS = 60_000;
 
 function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -21,6 +24,8 @@ function attachPlans<Item extends { productId: string }>(records: Item[]): (Item
 }
 
 export function createStoreBilling(storeModule: StoreBillingModule): Billing {
+  const recentPurchases = new Set<StorePurchase>();
+
   async function getProducts(): Promise<Product[]> {
     const productIds = Object.values(PRODUCT_IDS);
     const products = attachPlans(await applyTimeout(storeModule.getProducts(productIds)));
@@ -32,13 +37,17 @@ export function createStoreBilling(storeModule: StoreBillingModule): Billing {
     // Play rejects stale product details. Querying here puts that step, and not the payment sheet, under the timeout.
     await getProducts();
     const result = await storeModule.purchase(PRODUCT_IDS[plan]);
-    return result.status === "purchased" ? { status: "purchased", receipt: { ...result.purchase, plan } } : result;
+    if (result.status !== "purchased") return result;
+
+    recentPurchases.add(result.purchase);
+    setTimeout(() => recentPurchases.delete(result.purchase), PURCHASE_PROPAGATION_MS);
+    return { status: "purchased", receipt: { ...result.purchase, plan } };
   }
 
   async function getReceipts(): Promise<Receipt[]> {
-    // An unreachable store can answer with an empty cache, so the list counts only if the product query succeeds too.
+    // An unreachable store can respond from an empty cache, so the list is valid only if the product query succeeds too.
     const [purchases] = await Promise.all([applyTimeout(storeModule.getPurchases()), getProducts()]);
-    return attachPlans(purchases);
+    return attachPlans([...purchases, ...recentPurchases]);
   }
 
   async function restore(): Promise<Receipt[]> {

@@ -64,6 +64,14 @@ describe("refreshEntitlement", () => {
     expect(getEntitlement()).toEqual(yearlyRecord.data);
   });
 
+  test("keeps a confirmed entitlement when a failed read is retried", async () => {
+    services.billing.getReceipts = async () => [{ plan: "lifetime", purchasedAtMillis: 0 }];
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error("database is locked"));
+    await refreshEntitlement(services);
+    await useEntitlementStore.getState().load();
+    expect(getEntitlement().plan).toBe("lifetime");
+  });
+
   test("recovers Premium when the cached record is unreadable", async () => {
     await loadRecord("corrupt");
     await setOwnedPlan("lifetime");
@@ -71,7 +79,7 @@ describe("refreshEntitlement", () => {
     expect(getEntitlement().plan).toBe("lifetime");
   });
 
-  test("discards an answer that was requested before a purchase", async () => {
+  test("discards a response that was requested before a purchase", async () => {
     services.billing.getReceipts = () => new Promise((resolve) => setTimeout(resolve, 5000, []));
     const refresh = refreshEntitlement(services);
     await purchasePlan(services, "yearly");

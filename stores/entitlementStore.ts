@@ -31,7 +31,7 @@ export const useEntitlementStore = createSingleRecordStore<Entitlement>(
   createEntitlement([], 0),
 );
 
-// Closing a payment sheet also starts a refresh. Sequence numbers keep a slow, older answer from undoing a purchase.
+// A refresh can overlap another or a purchase. Sequence numbers keep an older response from replacing a newer one.
 let nextSequenceNumber = 1;
 let savedSequenceNumber = 0;
 
@@ -41,12 +41,13 @@ async function saveEntitlement(entitlement: Entitlement, sequenceNumber: number)
   try {
     await useEntitlementStore.getState().update(entitlement);
   } catch {
-    // A full disk must not withhold what was paid for. The next refresh repeats the write.
-    useEntitlementStore.setState({ value: entitlement });
+    // After a storage failure the entitlement applies in memory, and the next refresh repeats the write.
+    // The status keeps a retried read from replacing it with the older record.
+    useEntitlementStore.setState({ value: entitlement, status: "ready" });
   }
 }
 
-/** Replaces the cached record with the store's answer. Never rejects: without an answer, the record stands. */
+/** Replaces the cached record with the store's response. Never rejects: without a response, the record is kept. */
 export async function refreshEntitlement({ billing, clock }: BillingServices): Promise<void> {
   const sequenceNumber = nextSequenceNumber++;
   const receipts = await billing.getReceipts().catch(() => null);

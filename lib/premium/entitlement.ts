@@ -5,7 +5,7 @@ import { computeExpiryMillis, type Receipt } from "./receipt";
 
 export const GRACE_PERIOD_DAYS = 3;
 
-/** The store's last confirmed answer. Instants are ISO 8601 in UTC. */
+/** The store's last confirmed response. Instants are ISO 8601 in UTC. */
 export interface Entitlement {
   tier: "free" | "premium";
   plan: Plan | null;
