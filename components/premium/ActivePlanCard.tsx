@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
-import { Notice } from "@/components/ui/Notice";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { Text } from "@/components/ui/Text";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import type { Plan } from "@/lib/premium/plans";
 import { PLATFORM_STORE } from "@/services/platformStore";
 
@@ -15,7 +12,6 @@ import { PremiumBenefits } from "./PremiumBenefits";
 
 export function ActivePlanCard({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation("premium");
-  const { run: openSubscriptions, hasFailed } = useAsyncAction(() => Linking.openURL(PLATFORM_STORE.subscriptionsUrl));
   const store = PLATFORM_STORE.name;
   return (
     <Card className="gap-3">
@@ -27,8 +23,11 @@ export function ActivePlanCard({ plan }: { plan: Plan }): ReactNode {
       </Text>
       <PremiumBenefits />
       <Text color="secondary">{t(plan === "lifetime" ? "active.lifetime" : "active.subscription", { store })}</Text>
-      <Button variant="tinted" icon="open-outline" label={t("active.manage")} onPress={openSubscriptions} />
-      {hasFailed && <Notice kind="error" message={t("active.manageFailed", { store })} />}
+      <LinkButton
+        label={t("active.manage")}
+        url={PLATFORM_STORE.subscriptionsUrl}
+        failureMessage={t("active.manageFailed", { store })}
+      />
     </Card>
   );
 }

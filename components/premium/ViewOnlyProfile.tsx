@@ -5,7 +5,7 @@ import { useProfileSummary } from "@/components/profiles/useProfileSummary";
 import { SettingsGroup, SettingsRow } from "@/components/settings/SettingsGroup";
 import { Chip } from "@/components/ui/Chip";
 import { ListRow } from "@/components/ui/ListRow";
-import { findCity } from "@/lib/cities/cities";
+import { formatBirthplace } from "@/lib/cities/cities";
 import { useLanguage } from "@/providers/LanguageProvider";
 import type { Profile } from "@/stores/profileStore";
 
@@ -14,8 +14,7 @@ import { ProfileLimitNotice } from "./ProfileLimitNotice";
 /** Replaces the editor for a profile beyond the free tier's limit. */
 export function ViewOnlyProfile({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation(["profiles", "premium"]);
-  const language = useLanguage();
-  const birthplace = findCity(profile.placeId)?.names[language] ?? `${profile.lat}, ${profile.lon}`;
+  const birthplace = formatBirthplace(profile, useLanguage());
   return (
     <>
       <ListRow

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,15 +7,15 @@ import { ProfileLimitNotice } from "@/components/premium/ProfileLimitNotice";
 import { useAddProfile } from "@/components/premium/useAddProfile";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { ScreenList } from "@/components/ui/List";
 import { StorageNotice } from "@/components/ui/StorageNotice";
 import { Text } from "@/components/ui/Text";
 import { SearchField } from "@/components/ui/TextField";
-import { useContentPadding } from "@/hooks/useContentPadding";
 import { deleteProfile, type Profile, useProfileStore } from "@/stores/profileStore";
 
+import { NoMatchingProfile } from "./NoMatchingProfile";
 import { ProfileCard } from "./ProfileCard";
-import { NoMatchingProfile, useProfileSearch } from "./ProfileSearch";
+import { useProfileSearch } from "./useProfileSearch";
 
 export function ProfileList(): ReactNode {
   const { t } = useTranslation(["profiles", "common"]);
@@ -26,11 +25,10 @@ export function ProfileList(): ReactNode {
   const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
   return (
     <>
-      <FlashList
+      <ScreenList
         data={matches}
         keyExtractor={(profile) => profile.id}
         renderItem={({ item }) => <ProfileCard profile={item} onDelete={setProfileToDelete} />}
-        ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <StorageNotice state={profileState} />
@@ -48,9 +46,6 @@ export function ProfileList(): ReactNode {
             <AdBanner placement="profiles" />
           </View>
         }
-        contentContainerStyle={useContentPadding()}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {profileToDelete && (
         <ConfirmSheet

@@ -1,17 +1,17 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAddProfile } from "@/components/premium/useAddProfile";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { List } from "@/components/ui/List";
 import { SearchField } from "@/components/ui/TextField";
 import { useProfiles } from "@/hooks/useProfiles";
 import type { Profile } from "@/stores/profileStore";
 
-import { NoMatchingProfile, useProfileSearch } from "./ProfileSearch";
+import { NoMatchingProfile } from "./NoMatchingProfile";
 import { RadioRow } from "./RadioRow";
+import { useProfileSearch } from "./useProfileSearch";
 import { useProfileSummary } from "./useProfileSummary";
 
 export interface ProfileChoiceProps {
@@ -56,14 +56,12 @@ export function ProfileSheet(props: ProfileChoiceProps & { title: string; onClos
         <RadioRow title={t("selector.none")} selected={profileId === null} onPress={() => closeAndRun(onSelectNone)} />
       )}
       {isSearchable ? (
-        <FlashList
+        <List
+          filterKey={fieldProps.value}
           data={profiles}
           keyExtractor={(profile) => profile.id}
           renderItem={({ item }) => <ProfileOption {...getOptionProps(item)} />}
-          ItemSeparatorComponent={ListSeparator}
           ListEmptyComponent={NoMatchingProfile}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       ) : (
         profiles.map((profile) => <ProfileOption key={profile.id} {...getOptionProps(profile)} />)

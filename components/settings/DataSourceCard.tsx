@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { LinkButton } from "@/components/ui/LinkButton";
 import { ReadingCard } from "@/components/ui/ReadingCard";
 import { Text } from "@/components/ui/Text";
 import type { DataSource, License } from "@/data/dataSources";
@@ -23,6 +24,9 @@ function LicenseChip({ license }: { license: License }): ReactNode {
               {paragraph}
             </Text>
           ))}
+          {"url" in license && (
+            <LinkButton label={t("credits.openLicense")} url={license.url} failureMessage={t("credits.openFailed")} />
+          )}
         </BottomSheet>
       )}
     </ChipGroup>

@@ -1,7 +1,6 @@
 import { createRange } from "@/lib/math/range";
 import { expect } from "@playwright/test";
 
-
 import { test } from "../browser/fixtures";
 import { searchBirthplace, typeBirthDate } from "../browser/profileEditor";
 import { SAMPLE_PROFILES } from "../sampleProfiles";

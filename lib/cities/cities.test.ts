@@ -1,6 +1,6 @@
 import { getZoneRules } from "@/lib/timezone/zoneRules";
 
-import { findCity, getAreaNames, loadCityTable } from "./cities";
+import { findCity, formatBirthplace, getAreaNames, loadCityTable } from "./cities";
 
 const { cities } = loadCityTable();
 
@@ -31,5 +31,17 @@ describe("the city table", () => {
 describe("findCity", () => {
   test("returns null for an unknown id", () => {
     expect(findCity("vn-unknown")).toBeNull();
+  });
+});
+
+describe("formatBirthplace", () => {
+  const birthplace = { placeId: "vn-hanoi", lat: 21.0245, lon: 105.8412 };
+
+  test("returns the city's name in the given language", () => {
+    expect(formatBirthplace(birthplace, "zh")).toBe("河内");
+  });
+
+  test("returns the coordinates when placeId is not in the city table", () => {
+    expect(formatBirthplace({ ...birthplace, placeId: "removed-city" }, "vi")).toBe("21.0245, 105.8412");
   });
 });

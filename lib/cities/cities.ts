@@ -1,8 +1,7 @@
-export interface LocalizedNames {
-  vi: string;
-  en: string;
-  zh: string;
-}
+import type { Birthplace } from "@/lib/profiles/profileFields";
+import type { Language } from "@/lib/text/languages";
+
+export type LocalizedNames = Record<Language, string>;
 
 export interface City {
   id: string;
@@ -36,6 +35,11 @@ export function loadCityTable(): CityTable {
 
 export function findCity(cityId: string): City | null {
   return loadCityTable().cities.find((city) => city.id === cityId) ?? null;
+}
+
+/** Returns the city's name, or the stored coordinates when a later release has removed `placeId` from the table. */
+export function formatBirthplace({ placeId, lat, lon }: Birthplace, language: Language): string {
+  return findCity(placeId)?.names[language] ?? `${lat}, ${lon}`;
 }
 
 /** `areaId` is a city's `countryId`, `regionId` or `formerRegionId`. */

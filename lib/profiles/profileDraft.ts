@@ -11,10 +11,8 @@ import {
   resolveBirthDateEntry,
 } from "./birthDateEntry";
 import { listOffsetOptions, type OffsetOptions } from "./offsetOptions";
-import type { ProfileFields } from "./profileFields";
+import type { Birthplace, ProfileFields } from "./profileFields";
 import { findNameError, type NameError } from "./profileName";
-
-export type Birthplace = Pick<ProfileFields, "placeId" | "lat" | "lon" | "zoneId">;
 
 export interface ProfileDraft {
   name: string;

@@ -8,3 +8,5 @@ export interface ProfileFields extends BirthData {
   /** The id of the city that supplied `lat`, `lon` and `zoneId`. */
   placeId: string;
 }
+
+export type Birthplace = Pick<ProfileFields, "placeId" | "lat" | "lon" | "zoneId">;

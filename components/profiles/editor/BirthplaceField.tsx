@@ -3,19 +3,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ButtonField } from "@/components/ui/Field";
-import { type City, findCity } from "@/lib/cities/cities";
+import { type City, findCity, formatBirthplace } from "@/lib/cities/cities";
+import { useLanguage } from "@/providers/LanguageProvider";
 
 import { CitySheet } from "./CitySheet";
 import type { DraftFieldsProps } from "./draftFieldsProps";
-import { useCityLabels } from "./useCityLabels";
+import { useCityAreaFormatter } from "./useCityAreaFormatter";
 
 export function BirthplaceField({ draft: { birthplace }, errors, onChange }: DraftFieldsProps): ReactNode {
   const { t } = useTranslation(["profiles", "common"]);
-  const { formatCityName, formatCityArea } = useCityLabels();
+  const language = useLanguage();
+  const formatCityArea = useCityAreaFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const city = birthplace && findCity(birthplace.placeId);
-  // A profile keeps its coordinates when a later release drops its city.
-  const coordinates = birthplace && `${birthplace.lat}, ${birthplace.lon}`;
 
   function selectCity({ id, lat, lon, zoneId }: City): void {
     onChange({ birthplace: { placeId: id, lat, lon, zoneId } });
@@ -27,7 +27,7 @@ export function BirthplaceField({ draft: { birthplace }, errors, onChange }: Dra
       <ButtonField
         label={t("birthplace.label")}
         icon="search"
-        text={city ? formatCityName(city) : coordinates}
+        text={birthplace && formatBirthplace(birthplace, language)}
         placeholder={t("common:choose")}
         hint={city ? formatCityArea(city) : undefined}
         error={errors.birthplace ? t("birthplace.required") : undefined}

@@ -1,17 +1,18 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useMemo, useRef, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
-import { ListRow, ListSeparator } from "@/components/ui/ListRow";
+import { List } from "@/components/ui/List";
+import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { SearchField } from "@/components/ui/TextField";
 import type { City } from "@/lib/cities/cities";
 import { searchCities } from "@/lib/cities/citySearch";
+import { useLanguage } from "@/providers/LanguageProvider";
 
-import { useCityLabels } from "./useCityLabels";
+import { useCityAreaFormatter } from "./useCityAreaFormatter";
 
 /** Enough for every city of a Vietnamese province. Beyond this, typing is faster than scrolling. */
 const MAX_ROW_COUNT = 30;
@@ -23,32 +24,25 @@ interface CitySheetProps {
 
 export function CitySheet({ onSelect, onClose }: CitySheetProps): ReactNode {
   const { t } = useTranslation("profiles");
-  const { formatCityName, formatCityArea } = useCityLabels();
-  const listRef = useRef<FlashListRef<City>>(null);
+  const language = useLanguage();
+  const formatCityArea = useCityAreaFormatter();
   const [query, setQuery] = useState("");
   const cities = useMemo(() => searchCities(query), [query]);
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    listRef.current?.scrollToTop();
-  }
-
   return (
     <BottomSheet fullHeight title={t("birthplace.label")} subtitle={t("birthplace.hint")} onClose={onClose}>
-      <SearchField autoFocus label={t("birthplace.search")} value={query} onChangeText={changeQuery} />
-      <FlashList
-        ref={listRef}
+      <SearchField autoFocus label={t("birthplace.search")} value={query} onChangeText={setQuery} />
+      <List
+        filterKey={query}
         data={cities.slice(0, MAX_ROW_COUNT)}
         keyExtractor={(city) => city.id}
         renderItem={({ item }) => (
           <ListRow
-            title={formatCityName(item)}
+            title={item.names[language]}
             subtitle={formatCityArea(item)}
             leading={<Icon name="location-outline" color="profiles" />}
             onPress={() => onSelect(item)}
           />
         )}
-        ItemSeparatorComponent={ListSeparator}
         ListEmptyComponent={
           <EmptyState
             icon="location-outline"
@@ -64,8 +58,6 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps): ReactNode {
             </Text>
           ) : null
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </BottomSheet>
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { RadioRow } from "@/components/profiles/RadioRow";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import type { BirthDateResolution } from "@/lib/profiles/birthDateEntry";
@@ -19,6 +20,7 @@ export function ConvertedBirthDate(props: DraftFieldsProps & { resolution: Birth
   const { date, solarDateOptions } = resolution;
   const { t } = useTranslation("profiles");
   const { formatLunarDate, formatWeekdayDate } = useFormatters();
+  const currentDate = useCurrentTime().date;
 
   if (date === null) return null;
   const lunarDateText = formatLunarDate(convertSolarToLunar(date));
@@ -30,6 +32,7 @@ export function ConvertedBirthDate(props: DraftFieldsProps & { resolution: Birth
           ? t("birthDate.lunarDate", { date: lunarDateText })
           : t("birthDate.solarDate", { date: formatWeekdayDate(date) })}
       </Text>
+      {date > currentDate && <Notice kind="warning" message={t("birthDate.future")} />}
       {solarDateOptions.length > 1 && (
         <View role="radiogroup" aria-label={t("birthDate.solarDateChoice")} className="gap-2">
           <Text color="secondary">{t("birthDate.solarDateChoice")}</Text>

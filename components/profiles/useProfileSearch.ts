@@ -1,7 +1,6 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/ui/EmptyState";
 import { createNameSearch } from "@/lib/profiles/profileName";
 import type { Profile } from "@/stores/profileStore";
 
@@ -26,11 +25,4 @@ export function useProfileSearch(profiles: Profile[]): ProfileSearch {
     matches,
     fieldProps: { label: t("search.label"), value: query, onChangeText: setQuery },
   };
-}
-
-export function NoMatchingProfile(): ReactNode {
-  const { t } = useTranslation("profiles");
-  return (
-    <EmptyState icon="search" color="profiles" title={t("search.emptyTitle")} message={t("search.emptyMessage")} />
-  );
 }
