@@ -16,7 +16,8 @@ declare module "i18next" {
 function createLazyResources(language: Language): ResourceLanguage {
   const resources: ResourceLanguage = {};
   for (const [namespace, loaders] of Object.entries(NAMESPACE_LOADERS)) {
-    Object.defineProperty(resources, namespace, { enumerable: true, get: loaders[language] });
+    let resource: object | undefined;
+    Object.defineProperty(resources, namespace, { enumerable: true, get: () => (resource ??= loaders[language]()) });
   }
   return resources;
 }

@@ -3,7 +3,7 @@ import PagerView from "react-native-pager-view";
 
 import { advanceTime } from "./renderApp";
 
-/** Emits the events that the native view of the mounted pager `testID` would, and tracks its position. */
+/** Emits the events of the native view `testID`, and tracks its position. Requires `services: { Pager: NativePager }`. */
 export function createPagerDriver(testID) {
   const pager = screen.UNSAFE_getAllByType(PagerView).findLast((node) => node.props.testID === testID).instance;
   let position = pager.props.initialPage;

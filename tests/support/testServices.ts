@@ -5,7 +5,7 @@ import { createFakeNetworkMonitor } from "@/dev/fakes/fakeNetworkMonitor";
 import { createFakeReminderScheduler } from "@/dev/fakes/fakeReminderScheduler";
 import { createFakeStoreModule } from "@/dev/fakes/fakeStoreModule";
 import { fakeWidgetPublisher } from "@/dev/fakes/fakeWidgetPublisher";
-import { NativePager } from "@/services/NativePager";
+import { PreviewPager } from "@/dev/preview/PreviewPager";
 import { createStoreBilling } from "@/services/storeBilling";
 
 import { createSeededRandomBytes } from "./randomBytes";
@@ -20,6 +20,7 @@ export function createTestServices() {
     reminderScheduler: createFakeReminderScheduler(),
     widgetPublisher: fakeWidgetPublisher,
     AdSlot: PlaceholderAdSlot,
-    Pager: NativePager,
+    // Today lies beneath every screen, and this pager mounts only its selected page. To swipe, pass `NativePager`.
+    Pager: PreviewPager,
   };
 }
