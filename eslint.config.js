@@ -53,6 +53,13 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
       "no-restricted-imports": ["error", { patterns: ["**/dev", "**/dev/**"] }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]",
+          message: "Hermes lacks this method.",
+        },
+      ],
       "import/no-restricted-paths": ["error", { zones: layerZones }],
     },
   },
