@@ -5,24 +5,21 @@ import { CheckScreen } from "@/components/household/CheckScreen";
 import { CompatibilityResult } from "@/components/household/compatibility/CompatibilityResult";
 import { useCoupleInputs } from "@/components/household/compatibility/useCoupleInputs";
 import { PersonInput } from "@/components/household/PersonInput";
-import { Notice } from "@/components/ui/Notice";
 
 export default function CompatibilityRoute(): ReactNode {
   const { t } = useTranslation(["household", "lookups"]);
   const [firstInput, secondInput] = useCoupleInputs();
   const first = firstInput.person;
   const second = secondInput.person;
-
-  function renderResult(): ReactNode {
-    if (first === null || second === null) return null;
-    if (first.profile !== null && first.profile === second.profile) {
-      return <Notice kind="error" message={t("couple.sameProfile")} />;
-    }
-    return <CompatibilityResult first={first} second={second} />;
-  }
+  const isSameProfile = Boolean(first?.profile) && first?.profile === second?.profile;
 
   return (
-    <CheckScreen title={t("lookups:rows.couple.title")} personCount={2} result={renderResult()}>
+    <CheckScreen
+      title={t("lookups:rows.couple.title")}
+      personCount={2}
+      error={isSameProfile ? t("couple.sameProfile") : undefined}
+      result={first && second && <CompatibilityResult first={first} second={second} />}
+    >
       <PersonInput
         title={t("couple.first")}
         color="couple"

@@ -31,10 +31,12 @@ export function QuestionForm({ introduction, illustration, submitLabel, onSubmit
         {introduction}
       </Text>
       <TextField
+        multiline
         label={t("question.label")}
         placeholder={t("question.placeholder")}
         error={isTooLong ? t("tooLong", { characterCount, maxLength: MAX_QUESTION_LENGTH }) : undefined}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={question}
         onChangeText={setQuestion}
       />

@@ -20,7 +20,7 @@ export const DreamCategories = memo(function DreamCategories(): ReactNode {
   }));
   return (
     <>
-      <View>
+      <View className="pb-2">
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
           <View role="radiogroup" aria-label={t("categoryLabel")} className="flex-row gap-2 px-4 py-1">
             {FILTERS.map((filter) => (

@@ -5,8 +5,9 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { ScreenScrollView } from "@/components/ui/Screen";
 import { getDreamEntries } from "@/lib/dreams/dreamEntries";
-import { MAX_QUERY_LENGTH, searchDreams } from "@/lib/dreams/dreamSearch";
+import { hasOnlyStopWords, MAX_QUERY_LENGTH, searchDreams } from "@/lib/dreams/dreamSearch";
 
+import { DreamCategories } from "./DreamCategories";
 import { DreamList } from "./DreamList";
 
 interface DreamResultsProps {
@@ -26,6 +27,7 @@ export const DreamResults = memo(function DreamResults({ query, onChangeQuery }:
   }
 
   const entries = searchDreams(getDreamEntries(), query);
+  if (entries.length === 0 && hasOnlyStopWords(query)) return <DreamCategories />;
   if (entries.length === 0) {
     return (
       <ScreenScrollView>

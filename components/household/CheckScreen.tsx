@@ -4,6 +4,7 @@ import type { ScrollView } from "react-native";
 import { CreateProfilePrompt } from "@/components/profiles/CreateProfilePrompt";
 import { Card } from "@/components/ui/Card";
 import { Disclaimer } from "@/components/ui/Disclaimer";
+import { Notice } from "@/components/ui/Notice";
 import { ScreenFrame, ScreenScrollView } from "@/components/ui/Screen";
 import { Spinner } from "@/components/ui/Spinner";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
@@ -17,11 +18,14 @@ interface CheckScreenProps {
   children: ReactNode;
   /** Null while the inputs are incomplete. */
   result: ReactNode;
+  /** Replaces `result` when the inputs conflict. */
+  error?: string;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** The layout of a household check: the inputs in one card, then the result or an offer to create a profile. */
-export function CheckScreen({ title, personCount = 1, children, result, scrollRef }: CheckScreenProps): ReactNode {
+export function CheckScreen(props: CheckScreenProps): ReactNode {
+  const { title, personCount = 1, children, result, error, scrollRef } = props;
   const { status, items: profiles } = useLoadedStore(useProfileStore);
   return (
     <ScreenFrame title={title}>
@@ -30,8 +34,8 @@ export function CheckScreen({ title, personCount = 1, children, result, scrollRe
       ) : (
         <ScreenScrollView ref={scrollRef}>
           <Card className="gap-3">{children}</Card>
-          {result}
-          {result !== null && <Disclaimer />}
+          {error === undefined ? result : <Notice kind="error" message={error} />}
+          {error === undefined && result !== null && <Disclaimer />}
           {result === null && profiles.length < personCount && <CreateProfilePrompt />}
         </ScreenScrollView>
       )}

@@ -2,11 +2,12 @@ import { type ComponentType, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
-import { Notice } from "@/components/ui/Notice";
 import type { ColorName } from "@/constants/colors";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useSelectedProfile } from "@/hooks/useProfiles";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
+import { MIN_YEAR } from "@/lib/calendar/solarDate";
+import { clampDate } from "@/lib/calendar/dateRange";
 import { selectProfile } from "@/stores/profileStore";
 
 import { CheckScreen } from "./CheckScreen";
@@ -33,23 +34,25 @@ interface YearCheckScreenProps {
 export function YearCheckScreen({ title, personTitle, color, ResultComponent }: YearCheckScreenProps): ReactNode {
   const { t } = useTranslation("household");
   const input = usePersonInput({ profile: useSelectedProfile(), onSelectProfile: selectProfile });
-  const [targetYear, setTargetYear] = useState(convertSolarToLunar(useCurrentTime().date).year);
+  const currentLunarYear = convertSolarToLunar(clampDate(useCurrentDate())).year;
+  // January 1900 is in the lunar year 1899, which the year field does not offer.
+  const [targetYear, setTargetYear] = useState(Math.max(currentLunarYear, MIN_YEAR));
   const scrollRef = useRef<ScrollView>(null);
+  const { person } = input;
+  const isBeforeBirth = person !== null && targetYear < person.birthLunarYear;
 
   function showYear(lunarYear: number): void {
     setTargetYear(lunarYear);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
-  function renderResult(person: Person): ReactNode {
-    if (targetYear < person.birthLunarYear) {
-      return <Notice kind="error" message={t("targetYear.beforeBirth", { year: person.birthLunarYear })} />;
-    }
-    return <ResultComponent person={person} targetYear={targetYear} onSelectYear={showYear} />;
-  }
-
   return (
-    <CheckScreen title={title} scrollRef={scrollRef} result={input.person && renderResult(input.person)}>
+    <CheckScreen
+      title={title}
+      scrollRef={scrollRef}
+      error={isBeforeBirth ? t("targetYear.beforeBirth", { year: person.birthLunarYear }) : undefined}
+      result={person && <ResultComponent person={person} targetYear={targetYear} onSelectYear={showYear} />}
+    >
       <PersonInput title={personTitle} color={color} input={input} />
       <TargetYearField year={targetYear} onChange={setTargetYear} />
     </CheckScreen>

@@ -81,9 +81,14 @@ export function CastSummary({ lines, interpretation }: CastSummaryProps): ReactN
         )}
       </View>
       <TermChip termId="changingLines" label={changed ? t("changingLineList", { positions }) : t("noChangingLines")} />
-      <Text variant="label" color="tertiary" className="text-center">
-        {t("lineValues", { values: formatList(lines.map(String)) })}
-      </Text>
+      <View accessible className="items-center">
+        <Text variant="label" color="tertiary" className="text-center">
+          {t("lineValues")}
+        </Text>
+        <Text variant="labelStrong" color="secondary">
+          {formatList(lines.map(String))}
+        </Text>
+      </View>
     </Card>
   );
 }

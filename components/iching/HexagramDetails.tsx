@@ -32,7 +32,7 @@ export function HexagramDetails({ hexagram }: { hexagram: Hexagram }): ReactNode
           <HexagramFigure lines={hexagram.lines} width={FIGURE_WIDTH} />
         </View>
         <View>
-          <Text role="heading" variant="title" className="text-center">
+          <Text role="heading" variant="heading" className="text-center">
             {t(`hexagrams.${hexagram.id}.name`)}
           </Text>
           <Text color="secondary" className="text-center">

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Section } from "@/components/ui/Section";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { parseSolarDate, type SolarDate } from "@/lib/calendar/solarDate";
 import { computePersonalYear } from "@/lib/numerology/dateNumbers";
 
@@ -11,7 +11,7 @@ import { NumberCard } from "./NumberCard";
 /** The personal year of the current calendar year. Renders nothing for a birth in a later year. */
 export function PersonalYearSection({ birthDate }: { birthDate: SolarDate }): ReactNode {
   const { t } = useTranslation("numerology");
-  const { year } = parseSolarDate(useCurrentTime().date);
+  const { year } = parseSolarDate(useCurrentDate());
   if (birthDate.year > year) return null;
 
   const personalYear = computePersonalYear(birthDate, year);

@@ -14,3 +14,7 @@ captureScreen("dreams-no-results", {
   url,
   prepareScreen: (page, t) => page.getByLabel(t("dreams:search")).fill("xyz"),
 });
+captureScreen("dreams-query-too-long", {
+  url,
+  prepareScreen: (page, t) => page.getByLabel(t("dreams:search")).fill("rắn ".repeat(30)),
+});

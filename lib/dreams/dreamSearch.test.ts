@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { getDreamEntries } from "./dreamEntries";
-import { searchDreams } from "./dreamSearch";
+import { hasOnlyStopWords, searchDreams } from "./dreamSearch";
 
 const entries = getDreamEntries();
 
@@ -82,4 +82,14 @@ describe("searchDreams", () => {
     });
     fc.assert(property, { seed: 12 });
   });
+});
+
+test.each([
+  ["Mơ thấy", true],
+  ["I dreamed of", true],
+  ["梦见", true],
+  ["mơ thấy mộ", false],
+  ["?", false],
+])("hasOnlyStopWords(%j) is %s", (query, expected) => {
+  expect(hasOnlyStopWords(query)).toBe(expected);
 });

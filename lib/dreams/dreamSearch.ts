@@ -27,6 +27,12 @@ export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[]
   return [...new Set(matches)];
 }
 
+/** True for a query such as "mơ thấy" or "I dreamed of", whose subject has not been typed yet. */
+export function hasOnlyStopWords(query: string): boolean {
+  const words = splitWords(query);
+  return words.length > 0 && words.every((word) => STOP_WORDS.has(word));
+}
+
 /** Every matcher needs a word of the entry to start with a word of the query, so one pass discards most entries. */
 function findCandidates(entries: DreamEntry[], words: string[]): DreamEntry[] {
   const prefixes = words.map((word) => ` ${foldText(word)}`);

@@ -51,6 +51,12 @@ describe("searching", () => {
     expect(screen.getByText("Tất cả")).toBeOnTheScreen();
   });
 
+  test("keeps the categories while the query has no subject", async () => {
+    await renderApp("/dreams");
+    await submitQuery("mơ thấy");
+    expect(screen.getByText("Tất cả")).toBeOnTheScreen();
+  });
+
   test("rejects a query longer than 100 characters", async () => {
     const { t } = await renderApp("/dreams");
     await submitQuery("a".repeat(101));

@@ -117,6 +117,14 @@ describe("house building", () => {
     expect(screen.queryByText("Mượn tuổi năm 2026")).toBeNull();
   });
 
+  test.each([
+    ["1890-06-01T00:00:00Z", "1900-06-01", "1 tuổi mụ"],
+    ["2150-06-01T00:00:00Z", "2000-06-01", "101 tuổi mụ"],
+  ])("starts at the nearest supported year when the device time is %s", async (now, birthDate, expectedAge) => {
+    await openLookup("/house-building", [buildProfile({ birthDate })], { now });
+    expect(screen.getByText(` · ${expectedAge}`, { exact: false })).toBeOnTheScreen();
+  });
+
   test("states that no good year follows 2100", async () => {
     await openLookup("/house-building", [AN]);
     await selectOption(TARGET_YEAR_LABEL, 2100);

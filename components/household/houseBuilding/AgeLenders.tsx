@@ -11,30 +11,37 @@ import { useHouseholdFormatters } from "../useHouseholdFormatters";
 
 const CLASH_FLAGS = ["clashesWithOwner", "clashesWithYear"] as const;
 
-function LenderGroup({ title, lenders }: { title: string; lenders: AgeLender[] }): ReactNode {
+function LenderRow({ lender }: { lender: AgeLender }): ReactNode {
   const { t } = useTranslation("household");
   const { formatYear, formatAge } = useHouseholdFormatters();
+  const clashes = CLASH_FLAGS.filter((flag) => lender[flag]).map((flag) => t(`house.lenders.${flag}`));
+  return (
+    <View accessible>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="bodyStrong">{formatYear(lender.birthLunarYear)}</Text>
+        <Text variant="label" color="tertiary">
+          {formatAge(lender.lunarAge)}
+        </Text>
+      </View>
+      {clashes.length > 0 && (
+        <Text variant="labelStrong" color="bad">
+          {clashes.join(" · ")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LenderGroup({ title, lenders }: { title: string; lenders: AgeLender[] }): ReactNode {
   if (lenders.length === 0) return null;
   return (
-    <View className="gap-1 border-t border-hairline pt-3">
+    <View className="gap-2 border-t border-hairline pt-3">
       <Text role="heading" variant="subheading" color="house">
         {title}
       </Text>
-      <View className="flex-row flex-wrap gap-y-2">
-        {lenders.map((lender) => (
-          <View key={lender.birthLunarYear} accessible className="w-1/2 pr-1">
-            <Text variant="bodyStrong">{formatYear(lender.birthLunarYear)}</Text>
-            <Text variant="label" color="tertiary">
-              {formatAge(lender.lunarAge)}
-            </Text>
-            {CLASH_FLAGS.filter((flag) => lender[flag]).map((flag) => (
-              <Text key={flag} variant="labelStrong" color="bad">
-                {t(`house.lenders.${flag}`)}
-              </Text>
-            ))}
-          </View>
-        ))}
-      </View>
+      {lenders.map((lender) => (
+        <LenderRow key={lender.birthLunarYear} lender={lender} />
+      ))}
     </View>
   );
 }
