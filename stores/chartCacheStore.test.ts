@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { computeBaZiChart } from "@/lib/bazi/baZiChart";
-import chartCacheFixture from "@/tests/fixtures/storage/chartCache.v1.json";
+import { computeNatalChart } from "@/lib/western/natalChart";
+import { computeZiWeiChart } from "@/lib/ziwei/ziWeiChart";
+import chartCacheFixtures from "@/tests/fixtures/storage/chartCache.v1.json";
 import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
 import { buildProfile } from "@/tests/support/profiles";
 import { resetStores } from "@/tests/support/zustandMock";
@@ -14,6 +16,11 @@ const KEY = { profileId: "minh", type: "ziwei", inputHash: "1a" };
 const STORAGE_KEY = "chartCache:minh:ziwei";
 const CHART = { lifePalace: 4 };
 const RECOMPUTED_CHART = { lifePalace: 5 };
+
+/** The last bits of `Math.sin` depend on the JavaScript engine. */
+function roundNumbers(chart) {
+  return JSON.parse(JSON.stringify(chart), (_key, value) => (typeof value === "number" ? value.toFixed(4) : value));
+}
 
 beforeEach(async () => {
   resetStores();
@@ -66,16 +73,6 @@ describe("cacheChart", () => {
     expect(readCachedChart(KEY)).toEqual(CHART);
   });
 
-  test("loads the version 1 fixture", async () => {
-    const { id, profileId, type, inputHash } = chartCacheFixture.data;
-    await AsyncStorage.setItem(`chartCache:${id}`, JSON.stringify(chartCacheFixture));
-
-    await cacheChart(KEY, CHART);
-
-    const { pillars } = readCachedChart({ profileId, type, inputHash });
-    expect(pillars).toEqual(computeBaZiChart(profileFixture.data).pillars);
-  });
-
   test.each([
     ["invalid JSON", (value) => value.slice(0, 20)],
     ["a newer version", (value) => value.replace('"version":1', '"version":2')],
@@ -101,6 +98,24 @@ describe("cacheChart", () => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
 
     await expect(cacheChart(KEY, CHART)).resolves.toBeUndefined();
+  });
+});
+
+// When an engine's result changes, increment CHART_ENGINE_VERSION and store the new entries in the fixture.
+describe.each([
+  ["ziwei", computeZiWeiChart],
+  ["bazi", computeBaZiChart],
+  ["natal", computeNatalChart],
+])("the %s entry of the version 1 fixture", (type, computeChart) => {
+  test("equals the engine's current result", async () => {
+    const profile = profileFixture.data;
+    const record = chartCacheFixtures.find(({ data }) => data.type === type);
+    await AsyncStorage.setItem(`chartCache:${record.data.id}`, JSON.stringify(record));
+    await cacheChart(KEY, CHART);
+
+    const cachedChart = readCachedChart({ profileId: profile.id, type, inputHash: computeInputHash(profile) });
+
+    expect(roundNumbers(cachedChart)).toEqual(roundNumbers(computeChart(profile)));
   });
 });
 

@@ -8,7 +8,7 @@ import { ReadingCard } from "@/components/ui/ReadingCard";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { getTintStyle } from "@/constants/colors";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import type { BaZiChart } from "@/lib/bazi/baZiChart";
 import { findLuckPillar, listLuckPillars, type LuckPillar } from "@/lib/bazi/luckPillars";
@@ -63,7 +63,7 @@ export function LuckSection({ chart }: { chart: BaZiChart }): ReactNode {
   const { t } = useTranslation(["bazi", "baziReadings"]);
   const [pressedIndex, setPressedIndex] = useState<number | null>(null);
   const luckPillars = listLuckPillars(chart);
-  const currentPillar = findLuckPillar(luckPillars, useCurrentTime().date);
+  const currentPillar = findLuckPillar(luckPillars, useCurrentDate());
   const selectedPillar = pressedIndex === null ? (currentPillar ?? luckPillars[0]) : luckPillars[pressedIndex];
   const direction = t(chart.luck.direction === 1 ? "luck.forward" : "luck.backward");
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TermEntry } from "@/components/charts/TermEntry";
+import { useNaYinText } from "@/components/charts/useNaYinText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -11,7 +12,6 @@ import { getLifeStage } from "@/lib/bazi/lifeStage";
 import type { Pillar } from "@/lib/bazi/pillars";
 import { getTenGod, type TenGodId } from "@/lib/bazi/tenGods";
 import { getStemElement } from "@/lib/calendar/elements";
-import { getNaYinElement, getNaYinIndex, NA_YIN_IDS } from "@/lib/calendar/naYin";
 
 import { useStemFormatters } from "./useStemFormatters";
 
@@ -43,10 +43,10 @@ function StemEntry({ stem, tenGod }: StemEntryProps): ReactNode {
 
 /** Explains every term on a pillar's card. */
 export function PillarSheet({ pillar, dayMaster, onClose }: PillarSheetProps): ReactNode {
-  const { t } = useTranslation(["bazi", "baziReadings", "naYin"]);
+  const { t } = useTranslation(["bazi", "baziReadings"]);
   const { formatStemBranch } = useFormatters();
   const lifeStage = getLifeStage(dayMaster, pillar.branch);
-  const naYinIndex = getNaYinIndex(pillar);
+  const naYin = useNaYinText(pillar);
   return (
     <BottomSheet title={t(`pillars.${pillar.id}`)} subtitle={formatStemBranch(pillar)} onClose={onClose}>
       <Text color="secondary">{t(`baziReadings:pillars.${pillar.id}`)}</Text>
@@ -70,10 +70,10 @@ export function PillarSheet({ pillar, dayMaster, onClose }: PillarSheetProps): R
       </Section>
       <Section title={t("concepts.naYin")} color="charts">
         <TermEntry
-          term={t(`naYin:${NA_YIN_IDS[naYinIndex]}.name`)}
-          color={getNaYinElement(naYinIndex)}
+          term={naYin.name}
+          color={naYin.element}
           detail={t("baziReadings:concepts.naYin")}
-          meaning={t(`naYin:${NA_YIN_IDS[naYinIndex]}.meaning`)}
+          meaning={naYin.meaning}
         />
       </Section>
     </BottomSheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { G, Rect } from "react-native-svg";
+import { Rect } from "react-native-svg";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -10,7 +10,7 @@ import { SCREEN_MARGIN } from "@/constants/layout";
 import { type Aspect, ASPECT_TYPES } from "@/lib/western/aspects";
 
 import type { AspectGridLayout } from "./aspectGridLayout";
-import { Diagram } from "./Diagram";
+import { Diagram, TranslucentGroup } from "./Diagram";
 import type { Point } from "./diagramGeometry";
 import { Glyph, GlyphPath } from "./Glyph";
 import { getAspectColor } from "./glyphs";
@@ -31,10 +31,10 @@ function GridCell({ aspect, x, y, size }: Point & { aspect: Aspect | undefined; 
   const color = getAspectColor(aspect.type);
   const { backgroundColor, borderColor } = getTintStyle(color);
   return (
-    <G opacity={aspect.uncertain ? UNCERTAIN_OPACITY : 1}>
+    <TranslucentGroup opacity={aspect.uncertain ? UNCERTAIN_OPACITY : 1}>
       <Rect {...frame} fill={backgroundColor} stroke={borderColor} strokeWidth={0.8} />
       <GlyphPath glyphId={aspect.type} color={color} size={ASPECT_GLYPH_SIZE} x={x} y={y} />
-    </G>
+    </TranslucentGroup>
   );
 }
 

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { SelectableChart } from "@/components/charts/ChartScrollView";
 import { Text } from "@/components/ui/Text";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import type { Aspect } from "@/lib/western/aspects";
@@ -54,7 +55,8 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
   const { t } = useTranslation("western");
   const [selectedKey, setSelectedKey] = useState<MarkerKey | null>(null);
 
-  const layout = computeWheelLayout(chart, biwheel?.outerPlacements);
+  const outerPlacements = biwheel?.outerPlacements;
+  const layout = useMemo(() => computeWheelLayout(chart, outerPlacements), [chart, outerPlacements]);
   const firstPlanetRing = biwheel ? "outer" : "inner";
   const selectedMarker = layout.markers.find((marker) => getMarkerKey(marker) === selectedKey);
   const selectedAspects = aspects.filter(
@@ -63,7 +65,7 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
   const aspectedKeys = selectedAspects.flatMap((aspect) => getAspectMarkerKeys(aspect, firstPlanetRing));
   const lineProps = {
     layout,
-    firstPlacements: biwheel?.outerPlacements ?? chart.placements,
+    firstPlacements: outerPlacements ?? chart.placements,
     secondPlacements: chart.placements,
   };
 
@@ -73,19 +75,27 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
 
   return (
     <>
-      <Diagram
-        label={biwheel ? t("wheel.biwheelLabel", biwheel.ringNames) : t("wheel.label")}
-        windowMargin={SCREEN_MARGIN / 2}
-        targets={layout.markers}
-        onTap={handleTap}
-      >
-        <WheelZodiac layout={layout} houses={chart.houses} />
-        {chart.houses && <WheelHouses layout={layout} houses={chart.houses} />}
-        <WheelCircle radius={ASPECT_CIRCLE_RADIUS} />
-        <WheelAspects {...lineProps} aspects={aspects} emphasis={selectedMarker ? "dimmed" : "normal"} />
-        <WheelAspects {...lineProps} aspects={selectedAspects} emphasis="highlighted" />
-        <WheelMarkers layout={layout} selectedKey={selectedKey} aspectedKeys={aspectedKeys} />
-      </Diagram>
+      <SelectableChart readingTitle={selectedMarker ? t(`planets.${selectedMarker.planet}`) : null}>
+        <Diagram
+          label={biwheel ? t("wheel.biwheelLabel", biwheel.ringNames) : t("wheel.label")}
+          windowMargin={SCREEN_MARGIN / 2}
+          targets={layout.markers}
+          onTap={handleTap}
+        >
+          <WheelZodiac layout={layout} houses={chart.houses} />
+          {chart.houses && <WheelHouses layout={layout} houses={chart.houses} />}
+          <WheelCircle radius={ASPECT_CIRCLE_RADIUS} />
+          <WheelAspects {...lineProps} aspects={aspects} emphasis={selectedMarker ? "dimmed" : "normal"} />
+          <WheelAspects {...lineProps} aspects={selectedAspects} emphasis="highlighted" />
+          <WheelMarkers layout={layout} selectedKey={selectedKey} aspectedKeys={aspectedKeys} />
+        </Diagram>
+        {biwheel && (
+          <View className="flex-row gap-3">
+            <RingCaption ring="inner" name={biwheel.ringNames.inner} />
+            <RingCaption ring="outer" name={biwheel.ringNames.outer} />
+          </View>
+        )}
+      </SelectableChart>
       {selectedMarker ? (
         <SelectedPlanet
           planet={selectedMarker.planet}
@@ -99,12 +109,6 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
         <Text variant="label" color="tertiary" className="text-center">
           {t("wheel.hint")}
         </Text>
-      )}
-      {biwheel && (
-        <View className="flex-row gap-3">
-          <RingCaption ring="inner" name={biwheel.ringNames.inner} />
-          <RingCaption ring="outer" name={biwheel.ringNames.outer} />
-        </View>
       )}
     </>
   );

@@ -29,15 +29,25 @@ const READINGS: Record<ReadingTab, ComponentType<{ chart: NatalChart }>> = {
   aspects: AspectReadings,
 };
 
+function NatalReadings({ chart }: { chart: NatalChart }): ReactNode {
+  const { t } = useTranslation("western");
+  const [readingTab, setReadingTab] = useState<ReadingTab>("signs");
+  const options = READING_TABS.map((value) => ({ value, label: t(`natal.readingTabs.${value}`) }));
+  const Readings = READINGS[readingTab];
+  return (
+    <>
+      <SegmentedControl label={t("natal.readingLabel")} options={options} value={readingTab} onChange={setReadingTab} />
+      <Readings chart={chart} />
+    </>
+  );
+}
+
 export function NatalView({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation("western");
   const chart = useChart("natal", profile, computeNatalChart);
   const birthInstantText = useInstantText(chart.utcMillis, resolveBirthInstant(profile).offsetMinutes);
   const { describeNatalAspect } = useAspectText();
   const { describeNatalPlacement, formatSignChange } = usePlacementText();
-  const [readingTab, setReadingTab] = useState<ReadingTab>("signs");
-
-  const Readings = READINGS[readingTab];
   const describePlacement: DescribePlacement = (placement) => describeNatalPlacement(placement, chart.signChanges);
 
   return (
@@ -53,13 +63,7 @@ export function NatalView({ profile }: { profile: Profile }): ReactNode {
       {chart.signChanges.map((signChange) => (
         <Notice key={signChange.planet} kind="warning" message={formatSignChange(signChange)} />
       ))}
-      <SegmentedControl
-        label={t("natal.readingLabel")}
-        options={READING_TABS.map((value) => ({ value, label: t(`natal.readingTabs.${value}`) }))}
-        value={readingTab}
-        onChange={setReadingTab}
-      />
-      <Readings chart={chart} />
+      <NatalReadings chart={chart} />
       <PlacementTable
         title={t("positions")}
         caption={birthInstantText}

@@ -5,9 +5,10 @@ import { useInstantText } from "@/components/charts/useInstantText";
 import { createNumberOptions } from "@/components/ui/choice";
 import { ListRow } from "@/components/ui/ListRow";
 import { SelectField } from "@/components/ui/SelectField";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { MAX_YEAR, parseSolarDate } from "@/lib/calendar/solarDate";
+import { clampNumber } from "@/lib/math/clamp";
 import { computeSolarReturnChart, type SolarReturnChart } from "@/lib/western/solarReturnChart";
 import type { Profile } from "@/stores/profileStore";
 
@@ -55,8 +56,8 @@ export function SolarReturnView({ profile }: { profile: Profile }): ReactNode {
   const { describeSolarReturnAspect } = useAspectText();
   const { describePlacement } = usePlacementText();
   const birthYear = parseSolarDate(profile.birthDate).year;
-  const currentYear = parseSolarDate(useCurrentTime().date).year;
-  const [year, setYear] = useState(Math.min(Math.max(currentYear, birthYear), MAX_YEAR));
+  const currentYear = parseSolarDate(useCurrentDate()).year;
+  const [year, setYear] = useState(clampNumber(currentYear, birthYear, MAX_YEAR));
   const chart = computeSolarReturnChart(profile, year);
 
   return (

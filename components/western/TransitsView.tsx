@@ -7,9 +7,10 @@ import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/DateField";
 import { Notice } from "@/components/ui/Notice";
 import { useChart } from "@/hooks/useChart";
-import { useCurrentTime, useNowMillis } from "@/hooks/useCurrentTime";
-import { convertLocalToUtcMillis } from "@/lib/timezone/utcOffset";
+import { useNowMillis } from "@/hooks/useCurrentTime";
+import { convertUtcToLocalTime } from "@/lib/timezone/utcOffset";
 import { computeNatalChart } from "@/lib/western/natalChart";
+import { resolveTransitInstant } from "@/lib/western/transitInstant";
 import { computeTransits, type Transit } from "@/lib/western/transits";
 import { useServices } from "@/providers/ServicesContext";
 import type { Profile } from "@/stores/profileStore";
@@ -40,19 +41,18 @@ function TransitList({ transits }: { transits: Transit[] }): ReactNode {
   );
 }
 
-/** Follows the clock until a date is chosen. A chosen date is cast for noon at the device's current UTC offset. */
+/** Follows the clock until a date is chosen. */
 export function TransitsView({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation("western");
   const natalChart = useChart("natal", profile, computeNatalChart);
   const { describeTransit } = useAspectText();
   const { describePlacement } = usePlacementText();
   const offsetMinutes = useServices().clock.getUtcOffsetMinutes();
-  const currentDate = useCurrentTime().date;
   const nowMillis = useNowMillis();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
 
-  const utcMillis =
-    chosenDate === null ? nowMillis : convertLocalToUtcMillis(Date.parse(`${chosenDate}T12:00:00Z`), offsetMinutes);
+  const utcMillis = resolveTransitInstant(chosenDate, nowMillis, offsetMinutes);
+  const { date } = convertUtcToLocalTime(utcMillis, offsetMinutes);
   const instantText = useInstantText(utcMillis, offsetMinutes);
   const { placements, aspects } = computeTransits(natalChart, utcMillis);
 
@@ -60,7 +60,7 @@ export function TransitsView({ profile }: { profile: Profile }): ReactNode {
     <>
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <DateField label={t("transits.date")} value={chosenDate ?? currentDate} onChange={setChosenDate} />
+          <DateField label={t("transits.date")} value={date} onChange={setChosenDate} />
         </View>
         {chosenDate !== null && (
           <Button variant="tinted" label={t("transits.now")} onPress={() => setChosenDate(null)} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import { COLORS } from "@/constants/colors";
@@ -22,7 +22,13 @@ function computeHouseMidpoints(cusps: number[]): number[] {
 }
 
 /** The cusps and house numbers, with the horizon and meridian emphasized. */
-export function WheelHouses({ layout, houses }: { layout: WheelLayout; houses: Houses }): ReactNode {
+export const WheelHouses = memo(function WheelHouses({
+  layout,
+  houses,
+}: {
+  layout: WheelLayout;
+  houses: Houses;
+}): ReactNode {
   const { cusps, ascendant, midheaven } = houses;
   const cuspRadii: [number, number] = [ASPECT_CIRCLE_RADIUS, layout.zodiacInnerRadius];
   const axisLongitudes = [ascendant, ascendant + 180, midheaven, midheaven + 180];
@@ -42,4 +48,4 @@ export function WheelHouses({ layout, houses }: { layout: WheelLayout; houses: H
       ))}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, G, Path } from "react-native-svg";
 
@@ -6,7 +6,7 @@ import { applyOpacity, COLORS } from "@/constants/colors";
 import { computeSignedArc } from "@/lib/astronomy/angles";
 import { getDegreesInSign } from "@/lib/western/signs";
 
-import { DiagramLabel } from "./Diagram";
+import { DiagramLabel, TranslucentGroup } from "./Diagram";
 import type { Point } from "./diagramGeometry";
 import { GlyphPath } from "./Glyph";
 import { formatPolyline, formatRadialLines, type WheelLayout, type WheelMarker } from "./wheelLayout";
@@ -68,7 +68,22 @@ function MarkerBackdrop({ layout, marker }: MarkerProps): ReactNode {
   );
 }
 
-function MarkerSymbol({ layout, marker, isSelected }: MarkerProps & { isSelected: boolean }): ReactNode {
+/** Drawn before every symbol, so that no marker covers part of its neighbour. */
+const MarkerUnderlay = memo(function MarkerUnderlay({ layout }: { layout: WheelLayout }): ReactNode {
+  return (
+    <>
+      {layout.markers.map((marker) => (
+        <MarkerPointer key={getMarkerKey(marker)} layout={layout} marker={marker} />
+      ))}
+      {layout.markers.map((marker) => (
+        <MarkerBackdrop key={getMarkerKey(marker)} layout={layout} marker={marker} />
+      ))}
+    </>
+  );
+});
+
+const MarkerSymbol = memo(function MarkerSymbol(props: MarkerProps & { isSelected: boolean }): ReactNode {
+  const { layout, marker, isSelected } = props;
   const { t } = useTranslation("western");
   const { x, y, planet, metrics } = marker;
   const halfSize = metrics.glyphSize / 2;
@@ -99,7 +114,7 @@ function MarkerSymbol({ layout, marker, isSelected }: MarkerProps & { isSelected
       )}
     </>
   );
-}
+});
 
 interface WheelMarkersProps {
   layout: WheelLayout;
@@ -108,24 +123,18 @@ interface WheelMarkersProps {
   aspectedKeys: MarkerKey[];
 }
 
-/** The planets, in three layers so that no marker covers part of its neighbour. */
 export function WheelMarkers({ layout, selectedKey, aspectedKeys }: WheelMarkersProps): ReactNode {
   return (
     <>
-      {layout.markers.map((marker) => (
-        <MarkerPointer key={getMarkerKey(marker)} layout={layout} marker={marker} />
-      ))}
-      {layout.markers.map((marker) => (
-        <MarkerBackdrop key={getMarkerKey(marker)} layout={layout} marker={marker} />
-      ))}
+      <MarkerUnderlay layout={layout} />
       {layout.markers.map((marker) => {
         const markerKey = getMarkerKey(marker);
         const isSelected = markerKey === selectedKey;
         const isDimmed = selectedKey !== null && !isSelected && !aspectedKeys.includes(markerKey);
         return (
-          <G key={markerKey} opacity={isDimmed ? DIMMED_OPACITY : 1}>
+          <TranslucentGroup key={markerKey} opacity={isDimmed ? DIMMED_OPACITY : 1}>
             <MarkerSymbol layout={layout} marker={marker} isSelected={isSelected} />
-          </G>
+          </TranslucentGroup>
         );
       })}
     </>

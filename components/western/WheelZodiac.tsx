@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Path } from "react-native-svg";
 
@@ -53,7 +53,7 @@ function ZodiacSymbols({ layout, houses }: WheelZodiacProps): ReactNode {
 }
 
 /** The background of the wheel and its ring of signs. */
-export function WheelZodiac({ layout, houses }: WheelZodiacProps): ReactNode {
+export const WheelZodiac = memo(function WheelZodiac({ layout, houses }: WheelZodiacProps): ReactNode {
   const { zodiacInnerRadius, zodiacOuterRadius } = layout;
   const boundaries = formatRadialLines(layout, SIGN_IDS.map(getSignStartLongitude), [
     zodiacInnerRadius,
@@ -69,4 +69,4 @@ export function WheelZodiac({ layout, houses }: WheelZodiacProps): ReactNode {
       <ZodiacSymbols layout={layout} houses={houses} />
     </>
   );
-}
+});

@@ -10,8 +10,16 @@ export const DIAGRAM_SIZE = 304;
 /** Gives each target a touch area 48 across. */
 const TAP_RADIUS = 24;
 
+/** In screen points. A touch that moves further is a drag. */
+const TOUCH_SLOP = 12;
+
 function computeDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** Both points are in screen points, not diagram units. */
+export function isTap(touchStart: Point, touchEnd: Point): boolean {
+  return computeDistance(touchStart, touchEnd) <= TOUCH_SLOP;
 }
 
 /** Returns the target nearest to `tap`, or null when none is within `TAP_RADIUS`. */

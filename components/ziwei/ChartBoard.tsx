@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,24 +7,34 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Palace } from "@/lib/ziwei/palaceContents";
+import { getRelatedBranches } from "@/lib/ziwei/palaces";
 import type { ZiWeiChart } from "@/lib/ziwei/ziWeiChart";
 import { useExplanation } from "@/providers/ExplanationContext";
 
 import { ChartCenter } from "./ChartCenter";
-import { DENSITIES, type Density, type Marker, MARKERS } from "./gridOptions";
-import { PalaceCell } from "./PalaceCell";
+import { DENSITIES, type Density, MARKERS } from "./gridOptions";
+import { PalaceCell, type PalaceRelation } from "./PalaceCell";
 import { PalaceGrid } from "./PalaceGrid";
 
 interface ChartBoardProps {
   name: string;
   chart: ZiWeiChart;
   palaces: Palace[];
-  markedBranches: Record<Marker["id"], number[]>;
+  /** Undefined before the first decade cycle. */
+  decadeBranch: number | undefined;
+  annualBranch: number;
   selectedBranch: number;
   onSelectBranch: (branch: number) => void;
 }
 
-function MarkerLegend(): ReactNode {
+function findRelation(branch: number, selectedBranch: number): PalaceRelation | null {
+  const { opposite, trines } = getRelatedBranches(selectedBranch);
+  if (branch === selectedBranch) return "selected";
+  if (branch === opposite) return "opposite";
+  return trines.includes(branch) ? "trine" : null;
+}
+
+const MarkerLegend = memo(function MarkerLegend(): ReactNode {
   const { t } = useTranslation(["ziwei", "ziweiReadings"]);
   const showExplanation = useExplanation();
   return (
@@ -45,11 +55,11 @@ function MarkerLegend(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 /** The twelve palaces with the density switch in their centre, and the legend. */
 export function ChartBoard(props: ChartBoardProps): ReactNode {
-  const { name, chart, palaces, markedBranches, selectedBranch, onSelectBranch } = props;
+  const { name, chart, palaces, decadeBranch, annualBranch, selectedBranch, onSelectBranch } = props;
   const { t } = useTranslation("ziwei");
   const [density, setDensity] = useState<Density>("compact");
   const densityOptions = DENSITIES.map((value) => ({ value, label: t(`densities.${value}`) }));
@@ -59,9 +69,10 @@ export function ChartBoard(props: ChartBoardProps): ReactNode {
       <PalaceCell
         palace={palaces[branch]}
         density={density}
-        markers={MARKERS.filter((marker) => markedBranches[marker.id].includes(branch))}
-        isSelected={branch === selectedBranch}
-        onPress={() => onSelectBranch(branch)}
+        isDecadePalace={branch === decadeBranch}
+        isAnnualPalace={branch === annualBranch}
+        relation={findRelation(branch, selectedBranch)}
+        onSelectBranch={onSelectBranch}
       />
     );
   }

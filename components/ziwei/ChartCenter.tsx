@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getPolarity } from "@/lib/calendar/polarity";
 import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
-import type { ZiWeiChart } from "@/lib/ziwei/ziWeiChart";
+import { getBirthStemBranches, type ZiWeiChart } from "@/lib/ziwei/ziWeiChart";
 
 import type { Density } from "./gridOptions";
 import { useChartFacts } from "./useChartFacts";
@@ -18,13 +18,16 @@ interface ChartCenterProps {
   density: Density;
 }
 
-/** The centre cannot grow beyond the two rows of cells beside it. */
+/** The centre has a fixed width of two cells. */
 const MAX_TEXT_SCALE = 1.2;
 
+/** The year is named in the lunar date. */
+const STEM_BRANCH_UNITS = ["month", "day", "hour"] as const;
+
 /** The birth data in the middle of the grid (thiên bàn). */
-export function ChartCenter({ name, chart, density }: ChartCenterProps): ReactNode {
+export const ChartCenter = memo(function ChartCenter({ name, chart, density }: ChartCenterProps): ReactNode {
   const { t } = useTranslation(["ziwei", "charts", "common"]);
-  const { formatLunarDate } = useFormatters();
+  const { formatLunarDate, formatStemBranch } = useFormatters();
   const { birthElement, bureau, ...otherFacts } = useChartFacts(chart);
   const timeText = useInstantText(chart.clock.utcMillis, chart.clock.offsetMinutes);
   const birthLines = [
@@ -36,11 +39,18 @@ export function ChartCenter({ name, chart, density }: ChartCenterProps): ReactNo
     formatLunarDate(chart.lunarDate),
     timeText,
   ];
-  const factLines = Object.values(otherFacts).map(({ label, value }) => t("center.fact", { label, value }));
+  const stemBranches = getBirthStemBranches(chart);
+  const stemBranchFacts = STEM_BRANCH_UNITS.map((unit) => ({
+    label: t(`common:units.${unit}`),
+    value: formatStemBranch(stemBranches[unit]),
+  }));
+  const factLines = [...stemBranchFacts, ...Object.values(otherFacts)].map(({ label, value }) =>
+    t("center.fact", { label, value }),
+  );
 
   return (
     <View className="mb-2 gap-0.5">
-      <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} className="text-center">
+      <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE} className="text-center">
         {name}
       </Text>
       {(density === "full" ? [...birthLines, ...factLines] : birthLines).map((line) => (
@@ -61,4 +71,4 @@ export function ChartCenter({ name, chart, density }: ChartCenterProps): ReactNo
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +14,11 @@ interface CycleSelectorsProps {
 }
 
 /** Both fields set the viewed lunar year, so they cannot disagree: a decade stands for its first year. */
-export function CycleSelectors({ chart, lunarYear, onChange }: CycleSelectorsProps): ReactNode {
+export const CycleSelectors = memo(function CycleSelectors({
+  chart,
+  lunarYear,
+  onChange,
+}: CycleSelectorsProps): ReactNode {
   const { t } = useTranslation("ziwei");
   const { firstYear, lastYear } = getCycleYearRange(chart);
   const decadeOptions = [
@@ -50,4 +54,4 @@ export function CycleSelectors({ chart, lunarYear, onChange }: CycleSelectorsPro
       </View>
     </View>
   );
-}
+});

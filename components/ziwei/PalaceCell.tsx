@@ -1,43 +1,53 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { COLORS } from "@/constants/colors";
 import { useFormatters } from "@/hooks/useFormatters";
-import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
 import type { Palace } from "@/lib/ziwei/palaceContents";
 
-import { CellStar, StarColumns } from "./CellStars";
-import type { Density, Marker } from "./gridOptions";
+import { CompactFooter, formatAgeRange, FullFooter } from "./CellFooters";
+import { CellStars, listVisibleOtherStars } from "./CellStars";
+import { type Density, type Marker, MARKERS } from "./gridOptions";
+
+/** The relation of a palace to the selected one. */
+export type PalaceRelation = "selected" | "opposite" | "trine";
 
 interface PalaceCellProps {
   palace: Palace;
   density: Density;
-  markers: Marker[];
-  isSelected: boolean;
-  onPress: () => void;
+  isDecadePalace: boolean;
+  isAnnualPalace: boolean;
+  relation: PalaceRelation | null;
+  onSelectBranch: (branch: number) => void;
 }
 
-export function PalaceCell({ palace, density, markers, isSelected, onPress }: PalaceCellProps): ReactNode {
-  const { t } = useTranslation(["ziwei", "common"]);
+export const PalaceCell = memo(function PalaceCell(props: PalaceCellProps): ReactNode {
+  const { palace, density, isDecadePalace, isAnnualPalace, relation, onSelectBranch } = props;
+  const { t } = useTranslation("ziwei");
   const { formatList, formatStemBranch } = useFormatters();
-  const isFull = density === "full";
-  const otherStars = palace.otherStars.filter((star) => isFull || star.category === "auxiliary");
-  const lifeStage = otherStars.find((star) => star.category === "lifeStage");
-  const columnStars = [...palace.transformations, ...otherStars];
+  const isSelected = relation === "selected";
+  const isMarked: Record<Marker["id"], boolean> = {
+    decade: isDecadePalace,
+    annual: isAnnualPalace,
+    opposite: relation === "opposite",
+    trine: relation === "trine",
+  };
+  const markers = MARKERS.filter((marker) => isMarked[marker.id]);
   const name = t(`palaces.${palace.id}`);
   const title = palace.isBodyPalace ? t("cell.bodyPalace", { palace: name }) : name;
-  const ageRange = `${palace.decade.startAge}–${palace.decade.endAge}`;
+  const titleColor = palace.id === "life" ? "lunar" : "primary";
+  const Footer = density === "full" ? FullFooter : CompactFooter;
 
+  const stars = [...palace.majorStars, ...palace.transformations, ...listVisibleOtherStars(palace, density)];
   const accessibleName = formatList([
     title,
     formatStemBranch(palace),
-    ...[...palace.majorStars, ...columnStars].map((star) => t(`shortStars.${star.id}`)),
+    ...stars.map((star) => t(`shortStars.${star.id}`)),
     ...palace.voids.map((voidId) => t(`concepts.${voidId}`)),
-    ageRange,
+    formatAgeRange(palace),
     ...markers.map((marker) => t(`markers.${marker.id}`)),
   ]);
 
@@ -46,44 +56,22 @@ export function PalaceCell({ palace, density, markers, isSelected, onPress }: Pa
       role="radio"
       aria-checked={isSelected}
       aria-label={accessibleName}
-      onPress={onPress}
-      className="grow rounded-control border border-hairline bg-card py-1"
+      onPress={() => onSelectBranch(palace.branch)}
+      className="grow overflow-hidden rounded-control border border-hairline bg-card"
       style={[...markers.map((marker) => marker.cellStyle), isSelected && { borderColor: COLORS.action }]}
     >
-      <Text variant="cellStrong" color={palace.id === "life" ? "lunar" : "primary"} className="text-center">
+      <Text
+        variant="cellStrong"
+        color={isSelected ? "canvas" : titleColor}
+        className="pb-0.5 pt-1 text-center"
+        style={isSelected && { backgroundColor: COLORS.action }}
+      >
         {title}
       </Text>
-      <View className="my-0.5 min-h-8 justify-center bg-sheet">
-        {palace.majorStars.length === 0 && (
-          <Text variant="cell" color="tertiary" className="text-center">
-            {t("concepts.emptyPalace")}
-          </Text>
-        )}
-        {palace.majorStars.map((star) => (
-          <CellStar key={star.id} star={star} color={star.element} className="text-center" />
-        ))}
-      </View>
-      <StarColumns stars={columnStars} annualStars={isFull ? palace.annualStars : []} hasElementColors={isFull} />
-      <View className="grow justify-end px-[3px] pt-0.5">
-        <View className="flex-row items-center gap-px">
-          <Text variant="cell" color={lifeStage?.element ?? "tertiary"} className="flex-1">
-            {lifeStage
-              ? t(`shortStars.${lifeStage.id}`)
-              : t("cell.moreStars", { starCount: palace.otherStars.length - otherStars.length })}
-          </Text>
-          {markers.map((marker) => (
-            <Icon key={marker.id} name={marker.icon} size={10} color={marker.color} />
-          ))}
-        </View>
-        <View className="flex-row flex-wrap gap-x-0.5">
-          <Text variant="cell" color="secondary">
-            {isFull ? formatStemBranch(palace) : t(`common:branches.${BRANCH_IDS[palace.branch]}`)}
-          </Text>
-          <Text variant="cell" color="secondary" className="grow text-right">
-            {ageRange}
-          </Text>
-        </View>
+      <CellStars palace={palace} density={density} />
+      <View className="grow justify-end px-[3px] pb-1 pt-0.5">
+        <Footer palace={palace} markers={markers} />
       </View>
     </Touchable>
   );
-}
+});

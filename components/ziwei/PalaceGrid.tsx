@@ -14,7 +14,7 @@ interface PalaceGridProps extends PropsWithChildren {
 
 function CellRow({ branches, renderCell }: { branches: number[] } & Pick<PalaceGridProps, "renderCell">): ReactNode {
   return (
-    <View className="flex-row justify-between">
+    <View className="grow flex-row justify-between">
       {branches.map((branch) => (
         <View key={branch} className="min-h-28 w-1/4 px-px py-0.5">
           {renderCell(branch)}
@@ -50,10 +50,15 @@ export function PalaceGrid({ renderCell, voids, children }: PalaceGridProps): Re
     <View className="-mx-3">
       <CellRow branches={[BRANCH.snake, BRANCH.horse, BRANCH.goat, BRANCH.monkey]} renderCell={renderCell} />
       <VoidRow branches={[BRANCH.snake, BRANCH.horse, BRANCH.monkey]} voids={voids} />
-      <View>
-        <CellRow branches={[BRANCH.dragon, BRANCH.rooster]} renderCell={renderCell} />
-        <CellRow branches={[BRANCH.cat, BRANCH.dog]} renderCell={renderCell} />
-        <View className="absolute inset-y-0 left-1/4 w-1/2 justify-center px-2">{children}</View>
+      <View className="flex-row">
+        <View className="w-full">
+          <CellRow branches={[BRANCH.dragon, BRANCH.rooster]} renderCell={renderCell} />
+          <CellRow branches={[BRANCH.cat, BRANCH.dog]} renderCell={renderCell} />
+        </View>
+        {/* The margin moves the centre over the two rows. Unlike an absolute position, it lets large text stretch them. */}
+        <View className="w-1/2 justify-center p-2" style={{ marginLeft: "-75%" }}>
+          {children}
+        </View>
       </View>
       <VoidRow branches={[BRANCH.tiger, BRANCH.rat, BRANCH.pig]} voids={voids} />
       <CellRow branches={[BRANCH.tiger, BRANCH.buffalo, BRANCH.rat, BRANCH.pig]} renderCell={renderCell} />

@@ -3,13 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MissingTimeNotice } from "@/components/charts/MissingTimeNotice";
+import { Disclaimer } from "@/components/ui/Disclaimer";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useChart } from "@/hooks/useChart";
 import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
+import { computeZiWeiChart } from "@/lib/ziwei/ziWeiChart";
 import type { Profile } from "@/stores/profileStore";
 
+import { ChartOverview } from "./ChartOverview";
+import { PalaceExplorer } from "./PalaceExplorer";
 import { PalaceGrid } from "./PalaceGrid";
-import { ZiWeiReading } from "./ZiWeiReading";
+import { ZiWeiBasis } from "./ZiWeiBasis";
 
 function EmptyCell({ branch }: { branch: number }): ReactNode {
   const { t } = useTranslation();
@@ -22,13 +27,11 @@ function EmptyCell({ branch }: { branch: number }): ReactNode {
   );
 }
 
-export function ZiWeiView({ profile }: { profile: Profile }): ReactNode {
+function DisabledChart({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation("ziwei");
-  if (profile.birthTime !== null) return <ZiWeiReading profile={profile} />;
-
   return (
     <>
-      <MissingTimeNotice profileId={profile.id} message={t("missingTime")} />
+      <MissingTimeNotice profileId={profileId} message={t("missingTime")} />
       <PalaceGrid renderCell={(branch) => <EmptyCell branch={branch} />}>
         <View className="items-center gap-2">
           <Icon name="time-outline" size={34} color="tertiary" />
@@ -39,4 +42,20 @@ export function ZiWeiView({ profile }: { profile: Profile }): ReactNode {
       </PalaceGrid>
     </>
   );
+}
+
+function EnabledChart({ profile }: { profile: Profile }): ReactNode {
+  const chart = useChart("ziwei", profile, computeZiWeiChart);
+  return (
+    <>
+      <PalaceExplorer name={profile.name} chart={chart} />
+      <ChartOverview chart={chart} />
+      <ZiWeiBasis chart={chart} birthData={profile} />
+      <Disclaimer />
+    </>
+  );
+}
+
+export function ZiWeiView({ profile }: { profile: Profile }): ReactNode {
+  return profile.birthTime === null ? <DisabledChart profileId={profile.id} /> : <EnabledChart profile={profile} />;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { useNaYinText } from "@/components/charts/useNaYinText";
 import type { ColorName } from "@/constants/colors";
-import { getNaYinElement, getNaYinIndex, NA_YIN_IDS } from "@/lib/calendar/naYin";
 import { getBodyPalaceId } from "@/lib/ziwei/palaces";
 import type { ZiWeiChart } from "@/lib/ziwei/ziWeiChart";
 
@@ -17,8 +17,8 @@ type ChartFacts = Record<"birthElement" | "bureau" | "lifeRuler" | "bodyRuler" |
 
 /** Returns the text of the facts that describe a chart as a whole. */
 export function useChartFacts(chart: ZiWeiChart): ChartFacts {
-  const { t } = useTranslation(["ziwei", "ziweiReadings", "naYin"]);
-  const naYinIndex = getNaYinIndex(chart.year);
+  const { t } = useTranslation(["ziwei", "ziweiReadings"]);
+  const naYin = useNaYinText(chart.year);
   const bodyPalaceId = getBodyPalaceId(chart.lifePalace, chart.bodyPalace);
 
   function describeRuler(ruler: "lifeRuler" | "bodyRuler"): ChartFact {
@@ -32,9 +32,9 @@ export function useChartFacts(chart: ZiWeiChart): ChartFacts {
   return {
     birthElement: {
       label: t("birthElement"),
-      value: t(`naYin:${NA_YIN_IDS[naYinIndex]}.name`),
-      color: getNaYinElement(naYinIndex),
-      explanation: [t(`naYin:${NA_YIN_IDS[naYinIndex]}.meaning`)],
+      value: naYin.name,
+      color: naYin.element,
+      explanation: [naYin.meaning],
     },
     bureau: {
       label: t("concepts.bureau"),

@@ -1,4 +1,5 @@
 import { MILLIS_PER_DAY } from "@/lib/calendar/solarDate";
+import { clampNumber } from "@/lib/math/clamp";
 
 /** The epoch J2000.0: 2000-01-01 at 12:00. */
 export const J2000_MILLIS = 946_728_000_000;
@@ -31,7 +32,7 @@ export function assertSupportedInstant(utcMillis: number): void {
 export function computeDeltaTSeconds(utcMillis: number): number {
   const year = 2000 + (100 * (utcMillis - J2000_MILLIS)) / MILLIS_PER_CENTURY;
   const position = (year - DELTA_T_FIRST_YEAR) / DELTA_T_STEP_YEARS;
-  const index = Math.min(Math.max(Math.floor(position), 0), DELTA_T_SECONDS.length - 2);
+  const index = clampNumber(Math.floor(position), 0, DELTA_T_SECONDS.length - 2);
   return DELTA_T_SECONDS[index] + (position - index) * (DELTA_T_SECONDS[index + 1] - DELTA_T_SECONDS[index]);
 }
 

@@ -1,8 +1,7 @@
 import type { BirthData } from "@/lib/birth/birthData";
+import { convertUtcToBirthplaceTime } from "@/lib/birth/birthplaceTime";
 import { findSectionalTerms, type SolarTermId } from "@/lib/calendar/solarTerms";
 import { resolveBirthInstant } from "@/lib/timezone/birthInstant";
-import { convertUtcToLocalTime } from "@/lib/timezone/utcOffset";
-import { getZoneOffsetMinutes } from "@/lib/timezone/zoneRules";
 
 export const TERM_SIDES = ["before", "after"] as const;
 export type TermSide = (typeof TERM_SIDES)[number];
@@ -24,8 +23,7 @@ export function findTermSplit(birthData: BirthData): TermSplit | null {
   const noonUtcMillis = resolveBirthInstant(birthData).utcMillis;
   const { previous, next } = findSectionalTerms(noonUtcMillis);
   for (const { id, startUtcMillis } of [previous, next]) {
-    const offsetMinutes = birthData.utcOffsetOverrideMinutes ?? getZoneOffsetMinutes(birthData.zoneId, startUtcMillis);
-    const { date, time } = convertUtcToLocalTime(startUtcMillis, offsetMinutes);
+    const { date, time } = convertUtcToBirthplaceTime(startUtcMillis, birthData);
     if (date === birthData.birthDate) {
       return {
         termId: id,

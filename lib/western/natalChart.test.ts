@@ -84,7 +84,7 @@ describe("an unknown birth time", () => {
 test.each([
   ["known", {}],
   ["unknown", { birthTime: null }],
-])("survives a JSON round trip for any birth whose time is %s", (_, overrides) => {
+])("is unchanged by a JSON round trip for any birth whose time is %s", (_, overrides) => {
   assertForAllBirths((birthData) => {
     const chart = computeNatalChart({ ...birthData, ...overrides });
     expect(JSON.parse(JSON.stringify(chart))).toEqual(chart);

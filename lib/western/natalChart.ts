@@ -1,10 +1,9 @@
 import { computeLuminaryLongitude, findLuminaryCrossing } from "@/lib/astronomy/ephemeris";
 import { LUMINARY_IDS, type LuminaryId } from "@/lib/astronomy/planets";
 import type { BirthData } from "@/lib/birth/birthData";
+import { convertUtcToBirthplaceTime } from "@/lib/birth/birthplaceTime";
 import { MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
 import { resolveBirthInstant } from "@/lib/timezone/birthInstant";
-import { convertUtcToLocalTime } from "@/lib/timezone/utcOffset";
-import { getZoneOffsetMinutes } from "@/lib/timezone/zoneRules";
 
 import { getSign, getSignStartLongitude, type SignId } from "./signs";
 import { computeWesternChart, type WesternChart } from "./westernChart";
@@ -33,8 +32,7 @@ function findSignChanges(birthData: BirthData): SignChange[] {
     if (fromSign === toSign) return [];
 
     const utcMillis = findLuminaryCrossing(planet, getSignStartLongitude(toSign), startUtcMillis);
-    const offsetMinutes = birthData.utcOffsetOverrideMinutes ?? getZoneOffsetMinutes(birthData.zoneId, utcMillis);
-    return [{ planet, fromSign, toSign, localTime: convertUtcToLocalTime(utcMillis, offsetMinutes).time }];
+    return [{ planet, fromSign, toSign, localTime: convertUtcToBirthplaceTime(utcMillis, birthData).time }];
   });
 }
 

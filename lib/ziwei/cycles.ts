@@ -35,6 +35,9 @@ const YEARS_PER_DECADE = 10;
 /** The annual palace at lunar age 1, indexed by `birthYearBranch % 4`. */
 const FIRST_ANNUAL_PALACES = [BRANCH.dog, BRANCH.goat, BRANCH.dragon, BRANCH.buffalo];
 
+/** Unlike the decades, the annual palace takes its direction from the gender alone. */
+const ANNUAL_PALACE_DIRECTIONS = { male: 1, female: -1 };
+
 /** Returns the twelve cycles in order of age. The first is the life palace, from the age `bureau`. */
 export function listDecadeCycles({ lifePalace, direction, bureau, lunarDate }: ZiWeiChart): DecadeCycle[] {
   return createRange(0, 11).map((decadeIndex) => {
@@ -61,16 +64,19 @@ export function getCycleYearRange(chart: ZiWeiChart): { firstYear: number; lastY
   return { firstYear: chart.lunarDate.year, lastYear: Math.max(...endYears) };
 }
 
-/**
- * The annual palace moves forward for a male and backward for a female, whatever the direction of the decades.
- * @throws RangeError when `lunarYear` precedes the lunar birth year.
- */
+/** Returns the branch of the years whose annual palace is at `palaceBranch`. */
+export function getAnnualYearBranch({ year, gender }: ZiWeiChart, palaceBranch: number): number {
+  const elapsedYears = ANNUAL_PALACE_DIRECTIONS[gender] * (palaceBranch - FIRST_ANNUAL_PALACES[year.branch % 4]);
+  return wrapBranch(year.branch + elapsedYears);
+}
+
+/** @throws RangeError when `lunarYear` precedes the lunar birth year. */
 export function computeAnnualCycle(chart: ZiWeiChart, lunarYear: number): AnnualCycle {
   const birthYear = chart.lunarDate.year;
   if (lunarYear < birthYear) throw new RangeError(`lunarYear must be at least ${birthYear}; received ${lunarYear}`);
 
   const lunarAge = computeLunarAge(birthYear, lunarYear);
-  const direction = chart.gender === "male" ? 1 : -1;
+  const direction = ANNUAL_PALACE_DIRECTIONS[chart.gender];
   const { stem, branch } = getYearStemBranch(lunarYear);
   const { thaiTue, tangMon, bachHo } = placeRing(THAI_TUE_RING, branch, 1);
   const { thienKhoc, thienHu, thienMa } = placeYearBranchStars(branch);

@@ -1,6 +1,6 @@
 import { getMonthStemBranch } from "@/lib/calendar/stemBranch";
 
-import { ANNUAL_STAR_IDS, type AnnualCycle, type DecadeCycle, listDecadeCycles } from "./cycles";
+import { ANNUAL_STAR_IDS, type AnnualCycle, type DecadeCycle, getAnnualYearBranch, listDecadeCycles } from "./cycles";
 import { getPalaceId, type PalaceId } from "./palaces";
 import {
   type Brightness,
@@ -28,6 +28,8 @@ export interface Palace {
   branch: number;
   isBodyPalace: boolean;
   decade: DecadeCycle;
+  /** The branch of the years in which this is the annual palace. */
+  annualYearBranch: number;
   /** At most two. A palace with none (Vô Chính Diệu) is read through its opposite. */
   majorStars: PlacedStar<MajorStarId>[];
   transformations: PlacedStar<TransformationId>[];
@@ -56,6 +58,7 @@ export function listPalaces(chart: ZiWeiChart, annualCycle: AnnualCycle): Palace
     ...getMonthStemBranch(chart.year.stem, branch),
     isBodyPalace: branch === chart.bodyPalace,
     decade,
+    annualYearBranch: getAnnualYearBranch(chart, branch),
     majorStars: listStarsAtBranch(MAJOR_STAR_IDS, getNatalBranch, branch),
     transformations: listStarsAtBranch(TRANSFORMATION_IDS, (id) => getNatalBranch(chart.transformations[id]), branch),
     otherStars: listStarsAtBranch(STAR_IDS, getNatalBranch, branch).filter((star) => star.category !== "major"),

@@ -1,12 +1,14 @@
 import { LIFE_STAGE_IDS } from "@/lib/calendar/lifeStages";
+import { getYearStemBranch } from "@/lib/calendar/stemBranch";
 import { cases } from "@/tests/fixtures/easternCharts/ziwei-charts.json";
 import { assertForAllBirths } from "@/tests/support/birthArbitraries";
 import { buildBirthData } from "@/tests/support/birthData";
+import { parseStemBranch } from "@/tests/support/pillars";
 
-import { computeAnnualCycle, listDecadeCycles } from "./cycles";
+import { computeAnnualCycle, getAnnualYearBranch, listDecadeCycles } from "./cycles";
 import { listPalaces } from "./palaceContents";
 import { BAC_SI_RING, STAR_IDS, THAI_TUE_RING } from "./stars";
-import { computeZiWeiChart, listZiWeiConventions } from "./ziWeiChart";
+import { computeZiWeiChart, getBirthStemBranches, listZiWeiConventions } from "./ziWeiChart";
 
 function computePalaces(birthData) {
   const chart = computeZiWeiChart(birthData);
@@ -43,6 +45,12 @@ describe.each(cases)("reference chart of $input.solarDate $input.clockTime", ({ 
 
     expect(computeAnnualCycle(chart, lunarYear)).toEqual({ lunarAge: age, annualPalace: palace, starBranches: stars });
   });
+
+  test("labels the expected annual palace with the branch of its year", () => {
+    const { lunarYear, palace } = expected.annual;
+
+    expect(getAnnualYearBranch(chart, palace)).toBe(getYearStemBranch(lunarYear).branch);
+  });
 });
 
 describe("computeZiWeiChart", () => {
@@ -61,6 +69,27 @@ describe("computeZiWeiChart", () => {
 
   test("throws RangeError when birthTime is null", () => {
     expect(() => computeZiWeiChart(buildBirthData({ birthTime: null }))).toThrow(RangeError);
+  });
+});
+
+describe("getBirthStemBranches", () => {
+  test("names the lunar month, and the day that starts at 23:00", () => {
+    const chart = computeZiWeiChart(buildBirthData({ birthDate: "2024-02-09", birthTime: "23:30" }));
+
+    expect(getBirthStemBranches(chart)).toEqual({
+      month: parseStemBranch("Bính Dần"),
+      day: parseStemBranch("Giáp Thìn"),
+      hour: parseStemBranch("Giáp Tý"),
+    });
+  });
+
+  test.each([
+    ["2020-06-06", "Tân Tỵ"],
+    ["2020-06-07", "Nhâm Ngọ"],
+  ])("casts %s, in leap month 4, in the month %s", (birthDate, expected) => {
+    const chart = computeZiWeiChart(buildBirthData({ birthDate }));
+
+    expect(getBirthStemBranches(chart).month).toEqual(parseStemBranch(expected));
   });
 });
 

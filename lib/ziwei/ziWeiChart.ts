@@ -3,8 +3,16 @@ import { type ChartClock, computeChartClock } from "@/lib/birth/chartClock";
 import { type CycleDirection, getCycleDirection } from "@/lib/birth/cycleDirection";
 import type { Element } from "@/lib/calendar/elements";
 import { convertDayNumberToLunar, type LunarDate } from "@/lib/calendar/lunarCalendar";
-import { getYearStemBranch, STEM_IDS, type StemBranch } from "@/lib/calendar/stemBranch";
+import {
+  getDayStemBranch,
+  getHourStemBranch,
+  getMonthStemBranch,
+  getYearStemBranch,
+  STEM_IDS,
+  type StemBranch,
+} from "@/lib/calendar/stemBranch";
 
+import { BRANCH, wrapBranch } from "./branches";
 import { BUREAU_BY_ELEMENT, getBureauElement, locateBodyPalace, locateLifePalace } from "./palaces";
 import { BODY_RULERS, LIFE_RULERS } from "./rulers";
 import { placeStars } from "./starPlacement";
@@ -74,6 +82,21 @@ export function computeZiWeiChart(birthData: BirthData): ZiWeiChart {
     starBranches: placeStars({ year, month, day, hourBranch, direction, lifePalace, bodyPalace, bureauElement }),
     transformations: getTransformations(year.stem),
     voids: placeVoids(year),
+  };
+}
+
+/** The month is the lunar month that the chart is cast in, so it can differ from BaZi's month pillar. */
+export function getBirthStemBranches({
+  year,
+  lunarDate,
+  clock,
+}: ZiWeiChart): Record<"month" | "day" | "hour", StemBranch> {
+  const monthBranch = wrapBranch(BRANCH.tiger + (getCastMonth(lunarDate) - 1));
+  const day = getDayStemBranch(clock.dayNumber);
+  return {
+    month: getMonthStemBranch(year.stem, monthBranch),
+    day,
+    hour: getHourStemBranch(day.stem, clock.hourBranch),
   };
 }
 

@@ -1,0 +1,4 @@
+/** Returns the number in `minimum`..`maximum` that is nearest to `value`. */
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
