@@ -87,7 +87,7 @@ export function BottomSheet({ title, subtitle, onClose, fullHeight, children }: 
             {fullHeight ? (
               <View className="flex-1 gap-3 px-4">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
               </ScrollView>
             )}

@@ -33,6 +33,7 @@ export function List<Item>({ filterKey, ...listProps }: ListProps<Item>): ReactN
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={ListSeparator}
       keyboardDismissMode="on-drag"

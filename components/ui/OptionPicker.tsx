@@ -18,8 +18,8 @@ export function getSelectedLabel<Value>({ options, value }: ChoiceProps<Value>):
 }
 
 /** The Android row takes no font and truncates narrow text, so it lies transparently over the app's own box. */
-export function OptionPicker<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
-  const { label, options, value, onChange } = props;
+export function OptionPicker<Value extends string | number>(props: ChoiceProps<Value> & { error?: string }): ReactNode {
+  const { label, options, value, error, onChange } = props;
 
   /** The native side can report a number as a string, so the value is looked up by index, which is −1 for none. */
   function selectIndex(index: number): void {
@@ -30,7 +30,7 @@ export function OptionPicker<Value extends string | number>(props: ChoiceProps<V
     <View>
       {!IS_WHEEL_PICKER && (
         <View aria-hidden>
-          <FieldValue text={getSelectedLabel(props)} />
+          <FieldValue text={getSelectedLabel(props)} error={error} />
         </View>
       )}
       <Picker

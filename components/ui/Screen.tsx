@@ -71,6 +71,7 @@ export function ScreenFrame({ title, actions, children }: ScreenProps): ReactNod
 export function ScreenScrollView({ children, ...scrollProps }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
+      tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}

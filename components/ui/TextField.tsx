@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
@@ -36,7 +36,11 @@ function InputBox({ hasError, leading, trailing, ...inputProps }: InputBoxProps)
   );
 }
 
-export function TextField({ label, hint, error, ...inputProps }: FieldProps & TextInputProps): ReactNode {
+interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   return (
     <Field label={label} hint={hint} error={error}>
       <InputBox aria-label={label} hasError={error !== undefined} {...inputProps} />

@@ -1,23 +1,11 @@
-import { readdirSync } from "node:fs";
-import path from "node:path";
-
 import { screen } from "@testing-library/react-native";
 
 import { renderOnlineApp, seedNamedProfiles, seedPremium } from "@/tests/support/premium";
+import { listRouteUrls } from "@/tests/support/routeUrls";
 import { resetStores } from "@/tests/support/zustandMock";
 
 const TAB_URLS = ["/", "/charts", "/lookups", "/profiles"];
-
-/** One URL for each route file, with 1 as the value of each dynamic segment. */
-const ROUTE_URLS = readdirSync("app", { recursive: true })
-  .filter((filePath) => filePath.endsWith(".tsx") && !filePath.endsWith("_layout.tsx"))
-  .map((filePath) =>
-    filePath
-      .replace(".tsx", "")
-      .replace(/\[\w+\]/g, "1")
-      .split(path.sep),
-  )
-  .map((segments) => `/${segments.filter((segment) => segment !== "index" && !segment.startsWith("(")).join("/")}`);
+const ROUTE_URLS = listRouteUrls();
 
 /** Launches the app online at each URL. Returns those at which `AdSlot` rendered, however briefly. */
 async function findUrlsWithAds(urls) {
