@@ -23,7 +23,7 @@ export function Chip({ label, color = "neutral", icon, onPress, selected }: Chip
       style={getTintStyle(color)}
     >
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="labelStrong" color={color} className="shrink">
+      <Text variant="labelStrong" color={color} className="min-w-0 shrink">
         {label}
       </Text>
     </View>

@@ -11,14 +11,22 @@ import { FieldValue } from "./Field";
 export const IS_WHEEL_PICKER = Platform.OS === "ios";
 
 /** TalkBack skips a view whose opacity is 0. */
-const OVERLAY_STYLE = [StyleSheet.absoluteFill, { opacity: 0.01 }];
+const OVERLAY_STYLE = [StyleSheet.absoluteFill, { color: "transparent", opacity: 0.01 }];
 
-export function getSelectedLabel<Value>({ options, value }: ChoiceProps<Value>): string | null {
-  return options.find((option) => option.value === value)?.label ?? null;
+export interface OptionPickerProps<Value> extends ChoiceProps<Value> {
+  /** The value of the option that stands for no choice. Its label is shown as a placeholder. */
+  emptyValue?: Value;
+  error?: string;
+}
+
+/** Returns the `FieldValue` props that show the selected option. */
+export function getSelectionText<Value>(props: OptionPickerProps<Value>): { text: string | null; placeholder: string } {
+  const label = props.options.find((option) => option.value === props.value)?.label ?? "";
+  return { text: props.value === props.emptyValue ? null : label, placeholder: label };
 }
 
 /** The Android row takes no font and truncates narrow text, so it lies transparently over the app's own box. */
-export function OptionPicker<Value extends string | number>(props: ChoiceProps<Value> & { error?: string }): ReactNode {
+export function OptionPicker<Value extends string | number>(props: OptionPickerProps<Value>): ReactNode {
   const { label, options, value, error, onChange } = props;
 
   /** The native side can report a number as a string, so the value is looked up by index, which is −1 for none. */
@@ -30,7 +38,7 @@ export function OptionPicker<Value extends string | number>(props: ChoiceProps<V
     <View>
       {!IS_WHEEL_PICKER && (
         <View aria-hidden>
-          <FieldValue text={getSelectedLabel(props)} error={error} />
+          <FieldValue {...getSelectionText(props)} error={error} />
         </View>
       )}
       <Picker

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import type { ChoiceProps } from "./choice";
 import { ButtonField, Field, type FieldProps } from "./Field";
-import { getSelectedLabel, IS_WHEEL_PICKER, OptionPicker } from "./OptionPicker";
+import { getSelectionText, IS_WHEEL_PICKER, OptionPicker, type OptionPickerProps } from "./OptionPicker";
 import { PickerSheet } from "./PickerSheet";
 
 /** A single choice through the platform's picker. The iOS wheel is too tall for a form, so it opens in a sheet. */
-export function SelectField<Value extends string | number>(props: FieldProps & ChoiceProps<Value>): ReactNode {
-  const { options, value, onChange, ...fieldProps } = props;
+export function SelectField<Value extends string | number>(props: FieldProps & OptionPickerProps<Value>): ReactNode {
+  const { options, value, emptyValue, onChange, ...fieldProps } = props;
   const [draft, setDraft] = useState<Value | null>(null);
 
   if (!IS_WHEEL_PICKER) {
@@ -20,7 +19,7 @@ export function SelectField<Value extends string | number>(props: FieldProps & C
   }
   return (
     <View>
-      <ButtonField {...fieldProps} text={getSelectedLabel(props)} onPress={() => setDraft(value)} />
+      <ButtonField {...fieldProps} {...getSelectionText(props)} onPress={() => setDraft(value)} />
       {draft !== null && (
         <PickerSheet title={props.label} onConfirm={() => onChange(draft)} onClose={() => setDraft(null)}>
           <View className="flex-1">

@@ -38,6 +38,8 @@ function InputBox({ hasError, leading, trailing, ...inputProps }: InputBoxProps)
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** Draws the error border for a field whose message is shown elsewhere. */
+  hasError?: boolean;
 }
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactNode {
