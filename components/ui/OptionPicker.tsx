@@ -10,8 +10,7 @@ import { FieldValue } from "./Field";
 /** The picker is a tall wheel on iOS. On Android it is a row that opens its own dialog. */
 export const IS_WHEEL_PICKER = Platform.OS === "ios";
 
-/** TalkBack skips a view whose opacity is 0. */
-const OVERLAY_STYLE = [StyleSheet.absoluteFill, { color: "transparent", opacity: 0.01 }];
+const ROW_STYLE = [StyleSheet.absoluteFill, { color: COLORS.primary, backgroundColor: COLORS.sheet, borderWidth: 0 }];
 
 export interface OptionPickerProps<Value> extends ChoiceProps<Value> {
   /** The value of the option that stands for no choice. Its label is shown as a placeholder. */
@@ -25,7 +24,10 @@ export function getSelectionText<Value>(props: OptionPickerProps<Value>): { text
   return { text: props.value === props.emptyValue ? null : label, placeholder: label };
 }
 
-/** The Android row takes no font and truncates narrow text, so it lies transparently over the app's own box. */
+/**
+ * The Android row takes no font and truncates narrow text, so the app's own box covers it and lets touches through.
+ * Hiding the row with `opacity: 0` would also hide it from TalkBack.
+ */
 export function OptionPicker<Value extends string | number>(props: OptionPickerProps<Value>): ReactNode {
   const { label, options, value, error, onChange } = props;
 
@@ -35,24 +37,24 @@ export function OptionPicker<Value extends string | number>(props: OptionPickerP
   }
 
   return (
-    <View>
-      {!IS_WHEEL_PICKER && (
-        <View aria-hidden>
-          <FieldValue {...getSelectionText(props)} error={error} />
-        </View>
-      )}
+    <View className="overflow-hidden rounded-control">
       <Picker
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={(_, index) => selectIndex(index)}
-        style={!IS_WHEEL_PICKER && OVERLAY_STYLE}
+        style={!IS_WHEEL_PICKER && ROW_STYLE}
         itemStyle={{ color: COLORS.primary, fontSize: 18 }}
       >
         {options.map((option) => (
           <Picker.Item key={option.value} label={option.label} value={option.value} />
         ))}
       </Picker>
+      {!IS_WHEEL_PICKER && (
+        <View aria-hidden className="pointer-events-none">
+          <FieldValue {...getSelectionText(props)} error={error} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
-export interface TouchableProps extends PressableProps {
+interface TouchableProps extends PressableProps {
   /** Not a function: NativeWind drops a style function on a phone. */
   style?: StyleProp<ViewStyle>;
 }

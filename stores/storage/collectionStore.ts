@@ -5,7 +5,7 @@ import { createLoadState, type LoadState, waitUntilLoaded } from "./loadState";
 import { getRecordKey, listRecordKeys, readRecords, type RecordFormat, writeRecord } from "./records";
 
 /** `save` and `remove` change `items` only after the storage has confirmed, and reject when it fails. */
-export interface CollectionState<Item> extends LoadState {
+interface CollectionState<Item> extends LoadState {
   items: Item[];
   /** Inserts `item`, or replaces the item that has its id. */
   save: (item: Item) => Promise<void>;

@@ -12,7 +12,7 @@ export interface RecordFormat<Data> {
   schema: ZodType<Data>;
 }
 
-export interface ReadResult<Data> {
+interface ReadResult<Data> {
   records: Data[];
   /** Stored values that are not JSON, have another version or fail the schema. They stay on disk. */
   unreadableCount: number;

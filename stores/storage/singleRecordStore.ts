@@ -4,7 +4,7 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createLoadState, type LoadState, waitUntilLoaded } from "./loadState";
 import { parseRecord, readRecords, type RecordFormat, writeRecord } from "./records";
 
-export interface SingleRecordState<Value> extends LoadState {
+interface SingleRecordState<Value> extends LoadState {
   value: Value;
   /** Changes `value` after the storage has confirmed, and rejects when it fails. */
   update: (changes: Partial<Value>) => Promise<void>;
