@@ -1,3 +1,5 @@
+import "./preview.css";
+
 import { createFakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { registerDevApp } from "../registerDevApp";
 import { PreviewPager } from "./PreviewPager";
