@@ -8,10 +8,11 @@ const mockPendingRequests = new Map();
 
 jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { CALENDAR: "calendar", DATE: "date" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [...mockPendingRequests.values()],
@@ -68,6 +69,17 @@ describe.each([
   });
 });
 
+test.each([
+  [true, "not yet created", null],
+  [true, "enabled", { importance: Notifications.AndroidImportance.HIGH }],
+  [false, "turned off", { importance: Notifications.AndroidImportance.NONE }],
+])("hasPermission returns %s on Android when the channel is %s", async (expected, _, channel) => {
+  Platform.OS = "android";
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: "granted" });
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce(channel);
+  expect(await scheduler.hasPermission()).toBe(expected);
+});
+
 describe("replaceReminders", () => {
   test("schedules the text, the target date and a wall-clock trigger without a zone on iOS", async () => {
     await replaceIds(["first"]);
@@ -98,6 +110,18 @@ describe("replaceReminders", () => {
     await replaceIds(["first", "second"]);
     await replaceIds(["second", "third"]);
     expect(getPendingIds()).toEqual(["second", "third"]);
+  });
+
+  test.each([
+    ["keeps an Android reminder that is due and not yet delivered", -60_000, ["first"]],
+    ["cancels an Android reminder that is not yet due", 60_000, []],
+  ])("%s", async (_, delayMillis, expectedIds) => {
+    mockPendingRequests.set("first", {
+      identifier: "first",
+      trigger: { type: "date", value: Date.now() + delayMillis },
+    });
+    await replaceIds([]);
+    expect(getPendingIds()).toEqual(expectedIds);
   });
 
   test("leaves only the last list pending after overlapping calls", async () => {

@@ -14,9 +14,16 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
+/** Android lets the user turn off one channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 /** Reads `status`, because on Android `granted` ignores the system's switch for the app's notifications. */
-function isGranted({ status }: Notifications.NotificationPermissionsStatus): boolean {
-  return status === "granted";
+async function isPermitted({ status }: Notifications.NotificationPermissionsStatus): Promise<boolean> {
+  return status === "granted" && !(await isChannelBlocked());
 }
 
 /**
@@ -32,6 +39,11 @@ function createTrigger({ triggerDate, triggerTime }: Reminder): Notifications.No
     : { type: DATE, date: new Date(year, month - 1, day, hour, minute), channelId: ANDROID_CHANNEL_ID };
 }
 
+/** Android may deliver an alarm up to an hour late. Until then its request is pending, with its instant in `value`. */
+function isOverdue({ trigger }: Notifications.NotificationRequest): boolean {
+  return trigger !== null && "value" in trigger && Number(trigger.value) <= Date.now();
+}
+
 /** A request replaces the pending one with its identifier, so a run that is interrupted loses no current reminder. */
 async function replacePendingRequests(reminders: Reminder[], channelName: string): Promise<void> {
   if (Platform.OS === "android") {
@@ -41,9 +53,11 @@ async function replacePendingRequests(reminders: Reminder[], channelName: string
 
   // Cancelling comes first, so that the pending count never exceeds the iOS limit.
   const reminderIds = new Set(reminders.map((reminder) => reminder.id));
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!reminderIds.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
-  }
+  const pendingRequests = await Notifications.getAllScheduledNotificationsAsync();
+  const staleRequests = pendingRequests.filter(
+    (request) => !reminderIds.has(request.identifier) && !isOverdue(request),
+  );
+  for (const { identifier } of staleRequests) await Notifications.cancelScheduledNotificationAsync(identifier);
 
   for (const reminder of reminders) {
     const { id, title, body, targetDate } = reminder;
@@ -75,9 +89,9 @@ export function createDeviceReminderScheduler(): ReminderScheduler {
   let lastReplacement = Promise.resolve();
 
   return {
-    hasPermission: () => Notifications.getPermissionsAsync().then(isGranted),
+    hasPermission: () => Notifications.getPermissionsAsync().then(isPermitted),
     requestPermission: () =>
-      Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }).then(isGranted),
+      Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }).then(isPermitted),
     openSystemSettings: () => Linking.openSettings(),
     replaceReminders: (reminders, channelName) => {
       lastReplacement = Promise.allSettled([lastReplacement]).then(() =>
