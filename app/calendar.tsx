@@ -4,22 +4,22 @@ import { useTranslation } from "react-i18next";
 
 import { MonthPage } from "@/components/calendar/MonthPage";
 import { MonthSheet } from "@/components/calendar/MonthSheet";
-import { Chip } from "@/components/ui/Chip";
+import { ReturnToTodayButton } from "@/components/today/ReturnToTodayButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { TitleButton } from "@/components/ui/TitleButton";
 import { WindowedPager } from "@/components/ui/WindowedPager";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useDateParameter } from "@/hooks/useDateParameter";
 import { useFormatters } from "@/hooks/useFormatters";
+import { clampDate } from "@/lib/calendar/dateRange";
 import { parseSolarDate } from "@/lib/calendar/solarDate";
-import { clampDate } from "@/lib/events/dateRange";
 import { convertIndexToMonth, convertMonthToIndex, SUPPORTED_MONTH_COUNT } from "@/lib/events/monthGrid";
 
 export default function CalendarRoute(): ReactNode {
-  const { t } = useTranslation(["calendar", "almanac"]);
+  const { t } = useTranslation("calendar");
   const { formatMonthYear } = useFormatters();
-  const currentDate = useCurrentTime().date;
+  const currentDate = useCurrentDate();
   const initialDate = useDateParameter();
   const [monthIndex, setMonthIndex] = useState(convertMonthToIndex(parseSolarDate(initialDate)));
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
@@ -37,13 +37,7 @@ export default function CalendarRoute(): ReactNode {
       }
       actions={
         <>
-          {monthIndex !== currentMonthIndex && (
-            <Chip
-              label={t("almanac:header.returnToToday")}
-              color="action"
-              onPress={() => setMonthIndex(currentMonthIndex)}
-            />
-          )}
+          {monthIndex !== currentMonthIndex && <ReturnToTodayButton onPress={() => setMonthIndex(currentMonthIndex)} />}
           <IconButton
             icon="swap-horizontal-outline"
             label={t("converter.title")}

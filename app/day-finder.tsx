@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,21 +7,18 @@ import { SearchForm } from "@/components/dayFinder/SearchForm";
 import { SearchSummary } from "@/components/dayFinder/SearchSummary";
 import { useDaySearch } from "@/components/dayFinder/useDaySearch";
 import { Disclaimer } from "@/components/ui/Disclaimer";
-import { ListSeparator } from "@/components/ui/ListRow";
+import { ScreenList } from "@/components/ui/List";
 import { ScreenFrame } from "@/components/ui/Screen";
-import { useContentPadding } from "@/hooks/useContentPadding";
 
 export default function DayFinderRoute(): ReactNode {
   const { t } = useTranslation("dayFinder");
-  const contentPadding = useContentPadding();
   const search = useDaySearch();
   return (
     <ScreenFrame title={t("title")}>
-      <FlashList
+      <ScreenList
         data={search.days}
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => <DayResultCard day={item} activity={search.criteria.activity} />}
-        ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             <SearchForm search={search} />
@@ -30,8 +26,6 @@ export default function DayFinderRoute(): ReactNode {
           </View>
         }
         ListFooterComponent={Disclaimer}
-        contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </ScreenFrame>
   );

@@ -1,14 +1,9 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import {
-  convertDayNumberToDate,
-  convertMillisToDayNumber,
-  MILLIS_PER_HOUR,
-  MILLIS_PER_MINUTE,
-} from "@/lib/calendar/solarDate";
+import { MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
 import { useServices } from "@/providers/ServicesContext";
-import { type Clock, getLocalMillis } from "@/services/clock";
+import { type Clock, readLocalTime } from "@/services/clock";
 
 /** Calls `onTick` at the start of each minute, and on return to the foreground because timers stop in the background. */
 function subscribeToClock(clock: Clock, onTick: () => void): () => void {
@@ -29,23 +24,24 @@ function subscribeToClock(clock: Clock, onTick: () => void): () => void {
   };
 }
 
-/** Returns `readMillis` rounded down to `resolutionMillis`, and renders again only when that value changes. */
-function useClockMillis(readMillis: (clock: Clock) => number, resolutionMillis: number): number {
+/** Returns the result of `readValue`, and renders again only when it changes. */
+function useClockValue<Value extends string | number>(readValue: (clock: Clock) => Value): Value {
   const { clock } = useServices();
   const subscribe = useCallback((onTick: () => void) => subscribeToClock(clock, onTick), [clock]);
-  return useSyncExternalStore(subscribe, () => Math.floor(readMillis(clock) / resolutionMillis) * resolutionMillis);
+  return useSyncExternalStore(subscribe, () => readValue(clock));
 }
 
-/** Returns the device's date and hour (0..23) in its current zone. */
-export function useCurrentTime(): { date: string; hour: number } {
-  const localMillis = useClockMillis(getLocalMillis, MILLIS_PER_HOUR);
-  return {
-    date: convertDayNumberToDate(convertMillisToDayNumber(localMillis)),
-    hour: new Date(localMillis).getUTCHours(),
-  };
+/** Returns the device's date in its current zone. A wrongly set clock can put it outside 1900–2100. */
+export function useCurrentDate(): string {
+  return useClockValue((clock) => readLocalTime(clock).date);
+}
+
+/** Returns the device's hour, 0..23, in its current zone. */
+export function useClockHour(): number {
+  return useClockValue((clock) => Number(readLocalTime(clock).time.split(":")[0]));
 }
 
 /** Returns the current UTC instant, to the minute. */
 export function useNowMillis(): number {
-  return useClockMillis((clock) => clock.getNowMillis(), MILLIS_PER_MINUTE);
+  return useClockValue((clock) => Math.floor(clock.getNowMillis() / MILLIS_PER_MINUTE) * MILLIS_PER_MINUTE);
 }

@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
 import { useServices } from "@/providers/ServicesContext";
-import { getLocalDate } from "@/services/clock";
+import { readLocalTime } from "@/services/clock";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 /** Keeps the work out of the frames that follow a launch, a return to the foreground or a language change. */
@@ -20,7 +20,7 @@ export function useWidgetSync(isAppReady: boolean): void {
 
     function publishTimeline(): void {
       widgetPublisher
-        .publishTimeline(buildWidgetTimeline(getLocalDate(clock), createI18n(language)))
+        .publishTimeline(buildWidgetTimeline(readLocalTime(clock).date, createI18n(language)))
         .catch((error) => console.warn("publishTimeline failed; the next return to the foreground retries it", error));
     }
 

@@ -1,4 +1,5 @@
-import { convertDayNumberToDate, convertMillisToDayNumber, MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
+import { MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
+import type { LocalDateTime } from "@/lib/timezone/utcOffset";
 
 export interface Clock {
   getNowMillis: () => number;
@@ -6,12 +7,9 @@ export interface Clock {
   getUtcOffsetMinutes: () => number;
 }
 
-/** Returns the device's wall-clock time as if it were a UTC instant. */
-export function getLocalMillis(clock: Clock): number {
-  return clock.getNowMillis() + clock.getUtcOffsetMinutes() * MILLIS_PER_MINUTE;
-}
-
-/** Returns the device's date in its current zone. */
-export function getLocalDate(clock: Clock): string {
-  return convertDayNumberToDate(convertMillisToDayNumber(getLocalMillis(clock)));
+/** Returns the device's date and time. `convertUtcToLocalTime` is not used, because it would load luxon at startup. */
+export function readLocalTime(clock: Clock): LocalDateTime {
+  const localMillis = clock.getNowMillis() + clock.getUtcOffsetMinutes() * MILLIS_PER_MINUTE;
+  const [date, isoTime] = new Date(localMillis).toISOString().split("T");
+  return { date, time: isoTime.slice(0, "HH:mm".length) };
 }

@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
+import { MAX_LUNAR_DAY } from "@/lib/calendar/lunarCalendar";
 import { MONTHS_PER_COMMON_YEAR } from "@/lib/calendar/lunarMonths";
 import { EVENT_KINDS, findTitleError, type LunarEvent } from "@/lib/events/lunarEvent";
 import { MAX_LEAD_DAYS } from "@/lib/events/reminderPlan";

@@ -10,8 +10,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
 import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
-import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
-import { convertSolarToLunar, getLunarMonthDayCount } from "@/lib/calendar/lunarCalendar";
+import { convertSolarToLunar, getLunarMonthDayCount, MAX_LUNAR_DAY } from "@/lib/calendar/lunarCalendar";
 import { findHistoricalLunarDate } from "@/lib/profiles/historicalCalendar";
 import { SOUTH_VIETNAM_ZONE_ID } from "@/lib/timezone/vietnamZones";
 

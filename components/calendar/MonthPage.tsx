@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AddEventButton } from "@/components/events/AddEventButton";
 import { EventLinks } from "@/components/events/EventLinks";
-import { openEventEditor } from "@/components/events/openEventEditor";
-import { Button } from "@/components/ui/Button";
 import { ScreenScrollView } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StorageNotice } from "@/components/ui/StorageNotice";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
+import { containsDate } from "@/lib/calendar/dateRange";
 import { computeMonthGrid, type SolarMonth } from "@/lib/events/monthGrid";
 import { getOccasionKey } from "@/lib/events/occasions";
 import { useEventStore } from "@/stores/eventStore";
@@ -21,9 +21,9 @@ interface MonthPageProps extends SolarMonth {
 
 /** Memoized, so a swipe renders only the month that enters the pager's window. */
 export const MonthPage = memo(function MonthPage({ year, month, currentDate }: MonthPageProps): ReactNode {
-  const { t } = useTranslation(["calendar", "events"]);
+  const { t } = useTranslation("calendar");
   const eventStore = useLoadedStore(useEventStore);
-  const { weeks, occasions } = computeMonthGrid({ year, month }, eventStore.items);
+  const { monthRange, weeks, occasions } = computeMonthGrid({ year, month }, eventStore.items);
   return (
     <ScreenScrollView>
       <MonthCard weeks={weeks} currentDate={currentDate} />
@@ -33,7 +33,7 @@ export const MonthPage = memo(function MonthPage({ year, month, currentDate }: M
           <OccasionRow key={getOccasionKey(occasion)} occasion={occasion} currentDate={currentDate} />
         ))}
       </Section>
-      <Button variant="tinted" label={t("events:add")} onPress={openEventEditor} />
+      <AddEventButton date={containsDate(monthRange, currentDate) ? currentDate : monthRange.startDate} />
       <EventLinks />
     </ScreenScrollView>
   );

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useOccasionText } from "@/components/events/useOccasionText";
-import { useFormatters } from "@/hooks/useFormatters";
 import type { LunarDate } from "@/lib/calendar/lunarCalendar";
 import type { GridDay } from "@/lib/events/monthGrid";
+import { createFormatters } from "@/lib/text/formatters";
+import { cacheTemplates } from "@/lib/text/templateCache";
 
 export interface DayCellText {
   /** The lunar day, or the lunar month on its first day. */
@@ -14,19 +15,19 @@ export interface DayCellText {
 
 /** Returns the formatter for all cells of a month, so that no cell needs translation hooks of its own. */
 export function useDayCellText(currentDate: string): (day: GridDay) => DayCellText {
-  const { t } = useTranslation(["calendar", "almanac", "events"]);
-  const { formatWeekday, formatDate, formatLunarDay, formatLunarMonth } = useFormatters();
+  const t = cacheTemplates<["calendar", "almanac", "events"]>(useTranslation().i18n);
+  const { formatWeekday, formatDate, formatLunarDay, formatLunarMonth } = createFormatters(t);
   const { formatTitle } = useOccasionText();
 
   function formatLunarCell({ day, month, leap }: LunarDate): string {
     if (day > 1) return formatLunarDay(day);
-    return t(leap ? "leapMonthStart" : "monthStart", { month: formatLunarMonth(month) });
+    return t(leap ? "calendar:leapMonthStart" : "calendar:monthStart", { month: formatLunarMonth(month) });
   }
 
   return ({ date, lunarDate, rating, occasions }) => {
     const lunarDay = formatLunarCell(lunarDate);
     const labelParts = [
-      t("dayLabel", {
+      t("calendar:dayLabel", {
         weekday: formatWeekday(date),
         date: formatDate(date),
         lunarDay,

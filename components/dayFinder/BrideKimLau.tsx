@@ -5,10 +5,9 @@ import { Chip } from "@/components/ui/Chip";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { useFormatters } from "@/hooks/useFormatters";
-import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
+import { type DateRange, listLunarYears } from "@/lib/calendar/dateRange";
 import { checkKimLau, type KimLauResult } from "@/lib/household/kimLau";
 import { computeLunarAge } from "@/lib/household/lunarAge";
-import { createRange } from "@/lib/math/range";
 import { useExplanation } from "@/providers/ExplanationContext";
 
 function KimLauChip({ result }: { result: KimLauResult | null }): ReactNode {
@@ -18,21 +17,14 @@ function KimLauChip({ result }: { result: KimLauResult | null }): ReactNode {
   return <Chip label={t(`kimLau.kinds.${result.kind}`)} color="bad" icon="close" />;
 }
 
-interface BrideKimLauProps {
-  birthLunarYear: number;
-  startDate: string;
-  endDate: string;
-}
-
-/** One row for each lunar year that the range touches. */
-export function BrideKimLau({ birthLunarYear, startDate, endDate }: BrideKimLauProps): ReactNode {
+/** One row for each lunar year that overlaps `range`. */
+export function BrideKimLau({ birthLunarYear, range }: { birthLunarYear: number; range: DateRange }): ReactNode {
   const { t } = useTranslation("dayFinder");
   const { formatYearName } = useFormatters();
   const showExplanation = useExplanation();
-  const lunarYears = createRange(convertSolarToLunar(startDate).year, convertSolarToLunar(endDate).year);
   return (
     <Section title={t("kimLau.title")} color="couple">
-      {lunarYears.map((year) => {
+      {listLunarYears(range).map((year) => {
         const lunarAge = computeLunarAge(birthLunarYear, year);
         const result = checkKimLau(lunarAge);
         return (

@@ -9,20 +9,16 @@ import { useFormatters } from "@/hooks/useFormatters";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { MAX_SCORE } from "@/lib/almanac/dayScore";
 import { RATINGS } from "@/lib/almanac/rating";
+import type { DateRange } from "@/lib/calendar/dateRange";
 import { countDaysBetween } from "@/lib/calendar/solarDate";
 
 const CHART_HEIGHT = 56;
 /** The view box is one unit wide per day and one unit high per point. */
 const BAR_WIDTH_DAYS = 0.75;
 
-interface ScoreTimelineProps {
-  days: DayAlmanac[];
-  startDate: string;
-  endDate: string;
-}
-
 /** Shows where the matching days fall in the range: one bar per day, as high as its score. */
-export function ScoreTimeline({ days, startDate, endDate }: ScoreTimelineProps): ReactNode {
+export function ScoreTimeline({ days, range }: { days: DayAlmanac[]; range: DateRange }): ReactNode {
+  const { startDate, endDate } = range;
   const { t } = useTranslation("dayFinder");
   const { formatDate } = useFormatters();
   const labels = { startDate: formatDate(startDate), endDate: formatDate(endDate) };

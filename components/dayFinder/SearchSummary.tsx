@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AlertText } from "@/components/ui/AlertText";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
 
 import { BrideKimLau } from "./BrideKimLau";
@@ -17,9 +17,9 @@ function VerdictCard({ search: { criteria, days, birthLunarYears } }: { search: 
   const { formatDate, formatYearName } = useFormatters();
   return (
     <Card className="gap-3">
-      <Text role="heading" aria-live="polite" variant="figure">
+      <AlertText role="heading" variant="figure">
         {t("verdict", { dayCount: days.length })}
-      </Text>
+      </AlertText>
       <ChipGroup>
         <Chip icon="star" color="dayFinder" label={t("bestDay", { date: formatDate(days[0].date) })} />
         {birthLunarYears.map((year) => (
@@ -31,7 +31,7 @@ function VerdictCard({ search: { criteria, days, birthLunarYears } }: { search: 
           />
         ))}
       </ChipGroup>
-      <ScoreTimeline days={days} startDate={criteria.startDate} endDate={criteria.endDate} />
+      <ScoreTimeline days={days} range={criteria} />
     </Card>
   );
 }
@@ -43,9 +43,7 @@ export function SearchSummary({ search }: { search: DaySearch }): ReactNode {
   return (
     <>
       {days.length > 0 ? <VerdictCard search={search} /> : <NoMatchingDay search={search} />}
-      {brideLunarYear !== null && (
-        <BrideKimLau birthLunarYear={brideLunarYear} startDate={criteria.startDate} endDate={criteria.endDate} />
-      )}
+      {brideLunarYear !== null && <BrideKimLau birthLunarYear={brideLunarYear} range={criteria} />}
       {days.length > 0 && <Section title={t("resultsTitle")} color="dayFinder" />}
     </>
   );

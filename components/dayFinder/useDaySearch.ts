@@ -1,20 +1,19 @@
 import { useMemo, useState } from "react";
 
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useProfiles } from "@/hooks/useProfiles";
 import type { Activity } from "@/lib/almanac/activities";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { type DateRangeError, findAuspiciousDays, findDateRangeError } from "@/lib/almanac/dayFinder";
+import { clampDate, type DateRange } from "@/lib/calendar/dateRange";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
-import { addDays, countDaysBetween, MAX_DATE } from "@/lib/calendar/solarDate";
+import { addDays } from "@/lib/calendar/solarDate";
 import type { Profile } from "@/stores/profileStore";
 
 const DEFAULT_RANGE_DAYS = 90;
 
-export interface SearchCriteria {
+interface SearchCriteria extends DateRange {
   activity: Activity;
-  startDate: string;
-  endDate: string;
   /** The bride, for a wedding. */
   firstProfileId: string | null;
   secondProfileId: string | null;
@@ -55,12 +54,12 @@ function runSearch(criteria: SearchCriteria, profiles: Profile[]): SearchResult 
 
 /** Holds the form's criteria and searches again on every change. */
 export function useDaySearch(): DaySearch {
-  const currentDate = useCurrentTime().date;
+  const initialDate = clampDate(useCurrentDate());
   const profiles = useProfiles();
   const [criteria, setCriteria] = useState<SearchCriteria>(() => ({
     activity: "wedding",
-    startDate: currentDate,
-    endDate: addDays(currentDate, Math.min(DEFAULT_RANGE_DAYS, countDaysBetween(currentDate, MAX_DATE))),
+    startDate: initialDate,
+    endDate: clampDate(addDays(initialDate, DEFAULT_RANGE_DAYS)),
     firstProfileId: null,
     secondProfileId: null,
     weekendsOnly: false,

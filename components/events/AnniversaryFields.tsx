@@ -7,12 +7,12 @@ import { createNumberOptions } from "@/components/ui/choice";
 import { Field } from "@/components/ui/Field";
 import { SelectField } from "@/components/ui/SelectField";
 import { Text } from "@/components/ui/Text";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
-import { MAX_LUNAR_DAY } from "@/lib/calendar/anniversary";
+import { findNextAnniversaryDate } from "@/lib/calendar/anniversary";
+import { MAX_LUNAR_DAY } from "@/lib/calendar/lunarCalendar";
 import { MONTHS_PER_COMMON_YEAR } from "@/lib/calendar/lunarMonths";
 import { countDaysBetween } from "@/lib/calendar/solarDate";
-import { listNextEventOccasions } from "@/lib/events/upcomingOccasions";
 
 import type { EventFieldsProps } from "./eventFieldsProps";
 import { useOccasionText } from "./useOccasionText";
@@ -22,8 +22,8 @@ export function AnniversaryFields({ draft, onChange }: EventFieldsProps): ReactN
   const { t } = useTranslation("events");
   const { formatLunarDay, formatLunarMonth, formatWeekdayDate } = useFormatters();
   const { formatCountdown } = useOccasionText();
-  const currentDate = useCurrentTime().date;
-  const nextDate = listNextEventOccasions([draft], currentDate).at(0)?.date;
+  const currentDate = useCurrentDate();
+  const nextDate = findNextAnniversaryDate(draft, currentDate);
   const columns = [
     { unit: "day", options: createNumberOptions(1, MAX_LUNAR_DAY, formatLunarDay) },
     { unit: "month", options: createNumberOptions(1, MONTHS_PER_COMMON_YEAR, formatLunarMonth) },
@@ -42,7 +42,7 @@ export function AnniversaryFields({ draft, onChange }: EventFieldsProps): ReactN
           </View>
         ))}
       </View>
-      {nextDate !== undefined && (
+      {nextDate !== null && (
         <Field label={t("editor.nextDate")} hint={draft.day === MAX_LUNAR_DAY ? t("editor.shortMonthRule") : undefined}>
           <ChipGroup>
             <Text variant="figure">{formatWeekdayDate(nextDate)}</Text>

@@ -11,7 +11,7 @@ import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { hasReminder } from "@/lib/events/lunarEvent";
 import { MAX_LEAD_DAYS, planReminders } from "@/lib/events/reminderPlan";
 import { useServices } from "@/providers/ServicesContext";
-import { readWallClock } from "@/services/wallClock";
+import { readLocalTime } from "@/services/clock";
 import { useReminderSettingsStore } from "@/stores/reminderSettingsStore";
 import { requestReminderPermission } from "@/stores/reminderStatusStore";
 
@@ -28,7 +28,7 @@ export function EventReminderFields({ draft, onChange }: EventFieldsProps): Reac
   const { clock, reminderScheduler } = useServices();
   const settings = useLoadedStore(useReminderSettingsStore).value;
   // Its date shows the user when a long lead time has already passed for this year.
-  const nextReminder = planReminders([draft], settings, readWallClock(clock)).find(
+  const nextReminder = planReminders([draft], settings, readLocalTime(clock)).find(
     ({ occasion }) => occasion.type === "event",
   );
 

@@ -6,7 +6,7 @@ import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { planReminders } from "@/lib/events/reminderPlan";
 import { useServices } from "@/providers/ServicesContext";
-import { readWallClock } from "@/services/wallClock";
+import { readLocalTime } from "@/services/clock";
 import { useEventStore } from "@/stores/eventStore";
 import { useReminderSettingsStore } from "@/stores/reminderSettingsStore";
 import { refreshReminderPermission, scheduleReminders, useReminderStatusStore } from "@/stores/reminderStatusStore";
@@ -29,7 +29,7 @@ export function ReminderHost(): null {
   const refillReminders = useCallback(() => {
     // A plan that is made from unread data would cancel valid reminders.
     if (eventStatus !== "ready" || settingsStatus !== "ready" || isPermitted === null) return;
-    const plan = isPermitted ? planReminders(events, settings, readWallClock(clock)) : [];
+    const plan = isPermitted ? planReminders(events, settings, readLocalTime(clock)) : [];
     const reminders = formatReminders(plan, settings.time, i18n);
     void scheduleReminders(reminderScheduler, reminders, i18n.t("events:reminders.title"));
   }, [clock, reminderScheduler, i18n, events, eventStatus, settings, settingsStatus, isPermitted]);

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/Card";
@@ -12,11 +12,11 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StorageNotice, WriteFailedNotice } from "@/components/ui/StorageNotice";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TimeField } from "@/components/ui/TimeField";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { hasReminder } from "@/lib/events/lunarEvent";
 import { MOON_DAYS, type MoonDayId } from "@/lib/events/occasions";
+import type { ReminderSettings } from "@/lib/events/reminderPlan";
 import { useServices } from "@/providers/ServicesContext";
 import { useEventStore } from "@/stores/eventStore";
 import { useReminderSettingsStore } from "@/stores/reminderSettingsStore";
@@ -35,16 +35,22 @@ export function ReminderSettingsForm(): ReactNode {
   const settingsStore = useLoadedStore(useReminderSettingsStore);
   const eventStore = useLoadedStore(useEventStore);
   const lastTriggerDate = useReminderStatusStore((status) => status.lastTriggerDate);
-  const update = useAsyncAction(settingsStore.update);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   const settings = settingsStore.value;
   const isMoonDayEnabled = MOON_DAYS.some(({ id }) => settings[id]);
   const eventCount = eventStore.items.length;
   const enabledCount = eventStore.items.filter(hasReminder).length;
 
+  // `useAsyncAction` would drop a change that is made while the previous one is being written.
+  function saveSettings(changes: Partial<ReminderSettings>): void {
+    setHasWriteFailed(false);
+    settingsStore.update(changes).catch(() => setHasWriteFailed(true));
+  }
+
   function toggleMoonDay(moonDayId: MoonDayId, isEnabled: boolean): void {
     if (isEnabled) void requestReminderPermission(reminderScheduler);
-    void update.run({ [moonDayId]: isEnabled });
+    saveSettings({ [moonDayId]: isEnabled });
   }
 
   return (
@@ -55,7 +61,7 @@ export function ReminderSettingsForm(): ReactNode {
           label={t("reminders.time")}
           hint={t("reminders.timeHint")}
           value={settings.time}
-          onChange={(time) => update.run({ time })}
+          onChange={(time) => saveSettings({ time })}
         />
       </Card>
       <Section title={t("reminders.moonDaySection")}>
@@ -74,13 +80,13 @@ export function ReminderSettingsForm(): ReactNode {
                 label={t("leadTime.label")}
                 options={createNumberOptions(0, MAX_MOON_DAY_LEAD_DAYS, formatLeadTime)}
                 value={settings.moonDayLeadDays}
-                onChange={(moonDayLeadDays) => update.run({ moonDayLeadDays })}
+                onChange={(moonDayLeadDays) => saveSettings({ moonDayLeadDays })}
               />
             </Field>
           )}
         </Card>
       </Section>
-      {update.hasFailed && <WriteFailedNotice />}
+      {hasWriteFailed && <WriteFailedNotice />}
       {isMoonDayEnabled || enabledCount > 0 ? <ReminderErrorNotice /> : <Notice message={t("reminders.noneEnabled")} />}
       {lastTriggerDate !== null && (
         <Notice kind="success" message={t("reminders.scheduledUntil", { date: formatDate(lastTriggerDate) })} />

@@ -5,8 +5,7 @@ import { openDay } from "@/components/today/openDay";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { TextLink } from "@/components/ui/TextLink";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useLoadedStore } from "@/hooks/useLoadedStore";
 import { countDaysBetween } from "@/lib/calendar/solarDate";
@@ -14,7 +13,6 @@ import { getOccasionKey } from "@/lib/events/occasions";
 import { listUpcomingOccasions } from "@/lib/events/upcomingOccasions";
 import { useEventStore } from "@/stores/eventStore";
 
-import { openEventEditor } from "./openEventEditor";
 import { useOccasionText } from "./useOccasionText";
 
 /** Renders only when `date` is the current date, because "tomorrow" would be ambiguous on another day's page. */
@@ -23,7 +21,7 @@ export function UpcomingSection({ date }: { date: string }): ReactNode {
   const { formatWeekdayDate } = useFormatters();
   const { formatTitle, formatCountdown } = useOccasionText();
   const events = useLoadedStore(useEventStore).items;
-  const currentDate = useCurrentTime().date;
+  const currentDate = useCurrentDate();
   if (date !== currentDate) return null;
   return (
     <Section title={t("upcoming")} color="action">
@@ -40,7 +38,6 @@ export function UpcomingSection({ date }: { date: string }): ReactNode {
           onPress={() => openDay(occasion.date)}
         />
       ))}
-      <TextLink label={t("add")} onPress={openEventEditor} />
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { getOccasionKey } from "@/lib/events/occasions";
 import { MAX_LEAD_DAYS, type PlannedReminder } from "@/lib/events/reminderPlan";
 import { createRange } from "@/lib/math/range";
 import { createFormatters } from "@/lib/text/formatters";
+import { cacheTemplates } from "@/lib/text/templateCache";
 import type { Reminder } from "@/services/reminderScheduler";
 
 import { createOccasionText } from "./occasionText";
@@ -12,9 +13,8 @@ import { createOccasionText } from "./occasionText";
 /** Adds the text to each reminder of `plan`. The last one asks the user to open the app, which schedules more. */
 export function formatReminders(plan: PlannedReminder[], triggerTime: string, i18n: I18n): Reminder[] {
   const t = i18n.getFixedT<["events", "almanac"]>(null, ["events", "almanac"]);
-  const formatters = createFormatters(i18n.t);
+  const formatters = createFormatters(cacheTemplates(i18n));
   const { formatTitle, formatCountdown } = createOccasionText(t, formatters);
-  // Lookups in i18next take most of this function's time.
   const countdownsByLeadDays = createRange(0, MAX_LEAD_DAYS).map(formatCountdown);
 
   return plan.map(({ occasion, triggerDate }, index) => {

@@ -1,52 +1,31 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
 import { DateSheet } from "@/components/ui/DateField";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { Screen, ScreenFrame } from "@/components/ui/Screen";
+import { ScreenFrame } from "@/components/ui/Screen";
 import { TitleButton } from "@/components/ui/TitleButton";
 import { WindowedPager } from "@/components/ui/WindowedPager";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
-import {
-  addDays,
-  countDaysBetween,
-  findDateError,
-  MAX_DATE,
-  MAX_YEAR,
-  MIN_DATE,
-  MIN_YEAR,
-  parseSolarDate,
-} from "@/lib/calendar/solarDate";
+import { addDays, countDaysBetween, findDateError, MAX_DATE, MIN_DATE, parseSolarDate } from "@/lib/calendar/solarDate";
 
+import { DateErrorScreen } from "./DateErrorScreen";
 import { DayPage } from "./DayPage";
+import { ReturnToTodayButton } from "./ReturnToTodayButton";
 import { useSelectedDate } from "./useSelectedDate";
 
 const SUPPORTED_DAY_COUNT = countDaysBetween(MIN_DATE, MAX_DATE) + 1;
 
 /** The almanac for the route's `date` parameter, or for today. `renderActions` adds controls to the header. */
 export function AlmanacScreen({ renderActions }: { renderActions?: (date: string) => ReactNode }): ReactNode {
-  const { t } = useTranslation(["almanac", "common"]);
+  const { t } = useTranslation("almanac");
   const { formatMonthYear } = useFormatters();
-  const currentDate = useCurrentTime().date;
+  const currentDate = useCurrentDate();
   const { date, selectDate } = useSelectedDate(currentDate);
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
   const dateError = findDateError(date);
-  if (dateError !== null) {
-    return (
-      <Screen title={t("common:appName")}>
-        <EmptyState
-          icon="calendar-outline"
-          title={t("dateError.title")}
-          message={t(`dateError.${dateError}`, { minYear: MIN_YEAR, maxYear: MAX_YEAR })}
-          action={{ label: t("dateError.action"), onPress: () => selectDate(currentDate) }}
-        />
-      </Screen>
-    );
-  }
+  if (dateError !== null) return <DateErrorScreen error={dateError} onSelectDate={selectDate} />;
 
   return (
     <ScreenFrame
@@ -59,11 +38,7 @@ export function AlmanacScreen({ renderActions }: { renderActions?: (date: string
       }
       actions={
         <>
-          {date !== currentDate && (
-            <View className={renderActions ? "" : "pr-2"}>
-              <Chip label={t("header.returnToToday")} color="action" onPress={() => selectDate(currentDate)} />
-            </View>
-          )}
+          {date !== currentDate && <ReturnToTodayButton onPress={() => selectDate(currentDate)} />}
           {renderActions?.(date)}
         </>
       }

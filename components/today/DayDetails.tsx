@@ -43,7 +43,7 @@ function DetailCard({ label, value, verdict, verdictColor, onPress }: DetailCard
   );
 }
 
-export function RulerSection({ almanac }: { almanac: DayAlmanac }): ReactNode {
+export function DeityAndMansionSection({ almanac }: { almanac: DayAlmanac }): ReactNode {
   const { t } = useTranslation("almanac");
   const { formatLunarMansion, formatAuspiciousness } = useAlmanacNames();
   const { explainDeity, explainLunarMansion } = useAlmanacExplanations();

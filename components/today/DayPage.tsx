@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 
 import { AdBanner } from "@/components/ads/AdBanner";
+import { AddEventButton } from "@/components/events/AddEventButton";
 import { DayEvents } from "@/components/events/DayEvents";
 import { UpcomingSection } from "@/components/events/UpcomingSection";
 import { Disclaimer } from "@/components/ui/Disclaimer";
@@ -8,7 +9,7 @@ import { ScreenScrollView } from "@/components/ui/Screen";
 import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
 
 import { ActivityCards } from "./ActivityCards";
-import { ClashSection, DepartureSection, RulerSection } from "./DayDetails";
+import { ClashSection, DeityAndMansionSection, DepartureSection } from "./DayDetails";
 import { DaySummaryCard } from "./DaySummaryCard";
 import { HourGrid } from "./HourGrid";
 import { StarSections } from "./StarSections";
@@ -25,9 +26,10 @@ export const DayPage = memo(function DayPage({ date }: { date: string }): ReactN
       <AdBanner placement="today" />
       <StarSections almanac={almanac} />
       <UpcomingSection date={date} />
-      <RulerSection almanac={almanac} />
+      <DeityAndMansionSection almanac={almanac} />
       <DepartureSection almanac={almanac} />
       <ClashSection almanac={almanac} />
+      <AddEventButton date={date} />
       <Disclaimer />
     </ScreenScrollView>
   );

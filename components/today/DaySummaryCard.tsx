@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -32,27 +32,43 @@ function SolarDateColumn({ date }: { date: string }): ReactNode {
   );
 }
 
-function LunarDateColumn({ almanac }: { almanac: DayAlmanac }): ReactNode {
-  const { t } = useTranslation(["almanac", "common"]);
-  const { formatLunarDayMonth } = useFormatters();
+/** The term in effect, highlighted on its first day. */
+function SolarTermButton({ almanac, variant }: { almanac: DayAlmanac; variant: "text" | "chip" }): ReactNode {
+  const { t } = useTranslation("almanac");
   const { formatSolarTerm } = useAlmanacNames();
   const { explainSolarTerm } = useAlmanacExplanations();
-  const { lunarMonth, lunarDay, leap, solarTerm, currentSolarTerm } = almanac;
+  const { solarTerm, currentSolarTerm } = almanac;
+  const label = solarTerm
+    ? t("solarTermStart", { name: t(`solarTerms.${solarTerm}`) })
+    : formatSolarTerm(currentSolarTerm);
+  const openExplanation = (): void => explainSolarTerm(currentSolarTerm);
+
+  if (variant === "chip")
+    return <Chip label={label} color={solarTerm ? "lunar" : "neutral"} onPress={openExplanation} />;
+  return (
+    <Touchable onPress={openExplanation} className="-my-3 min-h-11 min-w-11 max-w-full py-3">
+      <Text variant="label" color={solarTerm ? "lunar" : "tertiary"}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function LunarDateColumn({ almanac, children }: PropsWithChildren<{ almanac: DayAlmanac }>): ReactNode {
+  const { t } = useTranslation();
+  const { formatLunarDayMonth } = useFormatters();
+  const { lunarMonth, lunarDay, leap } = almanac;
   const isNarrow = useNarrowLayout();
   const isDateInWords = useLanguage() === "zh" || leap;
   return (
     <View className="flex-1 items-start pt-2">
       <Text variant="label" color="tertiary">
-        {t("common:calendars.lunar")}
+        {t("calendars.lunar")}
       </Text>
       <Text variant={isNarrow || isDateInWords ? "figure" : "figureLarge"} color="lunar">
         {formatLunarDayMonth({ month: lunarMonth, day: lunarDay, leap })}
       </Text>
-      <Touchable onPress={() => explainSolarTerm(currentSolarTerm)} className="-my-3 min-h-11 min-w-11 max-w-full py-3">
-        <Text variant="label" color={solarTerm ? "lunar" : "tertiary"}>
-          {solarTerm ? t("solarTermStart", { name: t(`solarTerms.${solarTerm}`) }) : formatSolarTerm(currentSolarTerm)}
-        </Text>
-      </Touchable>
+      {children}
     </View>
   );
 }
@@ -79,6 +95,7 @@ export function DaySummaryCard({ almanac }: { almanac: DayAlmanac }): ReactNode 
   const { t } = useTranslation("almanac");
   const { formatOfficer, formatAuspiciousness } = useAlmanacNames();
   const { explainDeity, explainOfficer } = useAlmanacExplanations();
+  const isNarrow = useNarrowLayout();
   const [isScoreSheetOpen, setIsScoreSheetOpen] = useState(false);
   const { auspicious } = DEITIES[almanac.deity];
   const officer = OFFICERS[almanac.officer];
@@ -86,7 +103,9 @@ export function DaySummaryCard({ almanac }: { almanac: DayAlmanac }): ReactNode 
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
         <SolarDateColumn date={almanac.date} />
-        <LunarDateColumn almanac={almanac} />
+        <LunarDateColumn almanac={almanac}>
+          {!isNarrow && <SolarTermButton almanac={almanac} variant="text" />}
+        </LunarDateColumn>
         <Touchable
           aria-label={t("scoreLabel", { score: almanac.score })}
           onPress={() => setIsScoreSheetOpen(true)}
@@ -111,6 +130,7 @@ export function DaySummaryCard({ almanac }: { almanac: DayAlmanac }): ReactNode 
           onPress={() => explainDeity(almanac.deity)}
         />
         <Chip label={formatOfficer(officer.id)} onPress={() => explainOfficer(officer)} />
+        {isNarrow && <SolarTermButton almanac={almanac} variant="chip" />}
       </ChipGroup>
       <StemBranchRow stemBranch={almanac.stemBranch} />
       {isScoreSheetOpen && <ScoreSheet almanac={almanac} onClose={() => setIsScoreSheetOpen(false)} />}

@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { COLORS, getTintStyle } from "@/constants/colors";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useClockHour, useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
@@ -59,8 +59,8 @@ export function HourGrid({ almanac }: { almanac: DayAlmanac }): ReactNode {
   const { formatStemBranch } = useFormatters();
   const { formatAuspiciousness } = useAlmanacNames();
   const { explainHour } = useAlmanacExplanations();
-  const currentTime = useCurrentTime();
-  const currentHour = findCurrentHour(currentTime.date, currentTime.hour);
+  const currentDate = useCurrentDate();
+  const currentHour = findCurrentHour(currentDate, useClockHour());
   const hasCurrentHour = almanac.date === currentHour.date;
 
   const columnCount = useNarrowLayout() ? 4 : 6;
@@ -84,7 +84,7 @@ export function HourGrid({ almanac }: { almanac: DayAlmanac }): ReactNode {
           </View>
         ))}
       </View>
-      {(hasCurrentHour || almanac.date === currentTime.date) && (
+      {(hasCurrentHour || almanac.date === currentDate) && (
         <Text variant="label" color={currentHour.auspicious ? "lunar" : "secondary"}>
           {t(hasCurrentHour ? "hours.current" : "hours.currentOfNextDay", { name: formatStemBranch(currentHour) })}
           {` · ${formatAuspiciousness(currentHour.auspicious)}`}

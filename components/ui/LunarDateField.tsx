@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormatters } from "@/hooks/useFormatters";
-import { MAX_LUNAR_DAY, MIN_LUNAR_YEAR } from "@/lib/calendar/anniversary";
-import { getLeapMonth, type LunarDate } from "@/lib/calendar/lunarCalendar";
+import { getLeapMonth, type LunarDate, MAX_LUNAR_DAY, MIN_LUNAR_YEAR } from "@/lib/calendar/lunarCalendar";
 
 import { DateColumns } from "./DateField";
 import { ButtonField, type FieldProps } from "./Field";

@@ -8,7 +8,16 @@ const bride = buildProfile({ name: "Nguyễn Thị Lan", gender: "female", birth
 captureScreen("today-current", { url: "/" });
 captureScreen("today-good-day", { url: "/day?date=2027-01-08" });
 captureScreen("today-leap-month-festival", { url: "/?date=2033-12-22" });
+captureScreen("today-solar-term", { url: "/?date=2027-09-23" });
 captureScreen("today-invalid-date", { url: "/?date=2101-01-01" });
+captureScreen("today-clock-out-of-range", {
+  url: "/",
+  prepareScreen: async (page, t) => {
+    await page.clock.setSystemTime("2150-06-01");
+    await page.reload();
+    await page.getByText(t("almanac:dateError.title")).waitFor();
+  },
+});
 captureScreen("today-score", { url: "/", prepareScreen: (page) => page.getByText("/100").click() });
 captureScreen("today-star", {
   url: "/",

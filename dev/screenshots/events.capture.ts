@@ -53,5 +53,9 @@ captureScreen("event-editor-delete", {
 captureScreen("event-editor-not-found", { url: "/event-editor?id=missing" });
 
 captureScreen("reminders-off", { url: "/settings/reminders" });
+captureScreen("reminders-time-picker", {
+  url: "/settings/reminders",
+  prepareScreen: (page, t) => page.getByLabel(`${t("events:reminders.time")}: `).click(),
+});
 captureScreen("reminders-scheduled", { url: "/settings/reminders", records });
 captureScreen("reminders-denied", { url: "/settings/reminders?notifications=denied", records });

@@ -34,7 +34,7 @@ export function createActivityEffect(lists: { favours?: ActivityList; avoids?: A
 }
 
 export function hasActivity(mask: ActivityMask, activity: Activity): boolean {
-  return (mask & createActivityMask([activity])) !== 0;
+  return (mask & (1 << ACTIVITIES.indexOf(activity))) !== 0;
 }
 
 export function listActivities(mask: ActivityMask): Activity[] {

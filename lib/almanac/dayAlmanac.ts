@@ -2,51 +2,34 @@ import { DAY_CYCLE_ROWS } from "@/data/generated/almanacTables";
 import type { Direction } from "@/lib/calendar/directions";
 import { assertSupportedDate } from "@/lib/calendar/solarDate";
 import type { SolarTermId } from "@/lib/calendar/solarTerms";
-import {
-  getCycleIndex,
-  getDayStemBranch,
-  getMonthStemBranch,
-  getYearStemBranch,
-  type StemBranch,
-} from "@/lib/calendar/stemBranch";
+import { getCycleIndex, type StemBranch } from "@/lib/calendar/stemBranch";
 
-import { listActivities, MAJOR_ACTIVITIES_MASK, type Activity, type ActivityEffect } from "./activities";
-import { createCalendarDay, type CalendarDay } from "./calendarDay";
-import { computeDayScore, type ScoreBreakdown } from "./dayScore";
-import { findDayStars, type DayStarId } from "./dayStars";
-import { DEITIES, getDeityIndex } from "./deities";
-import { findFestivals, type FestivalId } from "./festivals";
-import { getDayHours, type AlmanacHour } from "./hours";
+import { type Activity, listActivities } from "./activities";
+import type { DayStarId } from "./dayStars";
+import { type FestivalId, findFestivals } from "./festivals";
+import { type AlmanacHour, getDayHours } from "./hours";
 import { getLunarMansionIndex } from "./lunarMansions";
-import { getOfficerIndex, OFFICERS } from "./officers";
-import { getScoreRating, type Rating } from "./rating";
-import { findTabooDays, type TabooDayId } from "./tabooDays";
+import { rateDay, type RatedDay, resolveActivities } from "./ratedDay";
+import type { TabooDayId } from "./tabooDays";
 
-export interface DayAlmanac {
+export interface DayAlmanac extends Pick<
+  RatedDay,
+  "stemBranch" | "officer" | "deity" | "score" | "scoreBreakdown" | "rating"
+> {
   date: string;
   lunarYear: number;
   lunarMonth: number;
   lunarDay: number;
   leap: boolean;
-  /** The year changes at Tết and the month on lunar day 1. A leap month repeats the pair of its base month. */
-  stemBranch: { year: StemBranch; month: StemBranch; day: StemBranch };
   /** The term that starts on this day, if any. */
   solarTerm: SolarTermId | null;
   /** The term in effect on this day. */
   currentSolarTerm: SolarTermId;
-  /** Index into `OFFICERS`. */
-  officer: number;
-  /** Index into `DEITIES`. */
-  deity: number;
   /** Index into `LUNAR_MANSION_IDS`. */
   lunarMansion: number;
   goodStars: DayStarId[];
   badStars: DayStarId[];
   tabooDays: TabooDayId[];
-  rating: Rating;
-  /** An integer in 0..100. */
-  score: number;
-  scoreBreakdown: ScoreBreakdown;
   hours: readonly AlmanacHour[];
   /** Never shares an activity with `avoids`. */
   favours: Activity[];
@@ -60,39 +43,11 @@ export interface DayAlmanac {
 
 export type DepartureSpiritId = keyof DayAlmanac["departureDirections"];
 
-interface RatedDay extends Pick<DayAlmanac, "stemBranch" | "officer" | "deity" | "score" | "rating"> {
-  stars: ReturnType<typeof findDayStars>;
-  tabooDays: ReturnType<typeof findTabooDays>;
-  breakdown: ScoreBreakdown;
-}
-
-/** Computes only the score and the facts behind it, for a caller that needs no activities, hours or festivals. */
-export function rateDay(calendarDay: CalendarDay): RatedDay {
-  const { lunarDate, solarTerm } = calendarDay;
-  const stemBranch = getStemBranches(calendarDay);
-
-  const officer = getOfficerIndex(stemBranch.day.branch, solarTerm.index);
-  const deity = getDeityIndex(stemBranch.day.branch, stemBranch.month.branch);
-  const stars = findDayStars(lunarDate.month, getCycleIndex(stemBranch.day));
-  const tabooDays = findTabooDays(calendarDay);
-
-  const { score, breakdown } = computeDayScore({
-    isDeityAuspicious: DEITIES[deity].auspicious,
-    officerRating: OFFICERS[officer].rating,
-    stars,
-    isTabooDay: tabooDays.length > 0,
-  });
-  return { stemBranch, officer, deity, stars, tabooDays, score, breakdown, rating: getScoreRating(score) };
-}
-
-/** @throws RangeError when `date` is not a `YYYY-MM-DD` date in 1900–2100. */
-export function computeDayAlmanac(date: string): DayAlmanac {
-  assertSupportedDate(date);
-  const calendarDay = createCalendarDay(date);
-  const { dayNumber, lunarDate, solarTerm } = calendarDay;
-  const { stemBranch, officer, deity, stars, tabooDays, score, breakdown, rating } = rateDay(calendarDay);
-  const dayCycleIndex = getCycleIndex(stemBranch.day);
-  const { favours, avoids } = resolveActivities([OFFICERS[officer], ...stars, ...tabooDays], rating);
+export function buildDayAlmanac(ratedDay: RatedDay): DayAlmanac {
+  const { calendarDay, stemBranch, officer, deity, stars, tabooDays, score, scoreBreakdown, rating } = ratedDay;
+  const { date, dayNumber, lunarDate, solarTerm } = calendarDay;
+  const { clashingYears, departureDirections } = DAY_CYCLE_ROWS[getCycleIndex(stemBranch.day)];
+  const { favoursMask, avoidsMask } = resolveActivities(ratedDay);
 
   return {
     date,
@@ -111,30 +66,18 @@ export function computeDayAlmanac(date: string): DayAlmanac {
     tabooDays: tabooDays.map((tabooDay) => tabooDay.id),
     rating,
     score,
-    scoreBreakdown: breakdown,
+    scoreBreakdown,
     hours: getDayHours(stemBranch.day.branch),
-    favours,
-    avoids,
-    clashingYears: DAY_CYCLE_ROWS[dayCycleIndex].clashingYears,
-    departureDirections: DAY_CYCLE_ROWS[dayCycleIndex].departureDirections,
+    favours: listActivities(favoursMask),
+    avoids: listActivities(avoidsMask),
+    clashingYears,
+    departureDirections,
     festivals: findFestivals(calendarDay),
   };
 }
 
-function getStemBranches({ dayNumber, lunarDate }: CalendarDay): DayAlmanac["stemBranch"] {
-  const year = getYearStemBranch(lunarDate.year);
-  const monthBranch = (lunarDate.month + 1) % 12;
-  return { year, month: getMonthStemBranch(year.stem, monthBranch), day: getDayStemBranch(dayNumber) };
-}
-
-/** A warning overrides a recommendation, and a day rated bad favours no major activity. */
-function resolveActivities(effects: readonly ActivityEffect[], rating: Rating): Pick<DayAlmanac, "favours" | "avoids"> {
-  let favoursMask = 0;
-  let avoidsMask = 0;
-  for (const effect of effects) {
-    favoursMask |= effect.favoursMask;
-    avoidsMask |= effect.avoidsMask;
-  }
-  const excludedMask = rating === "bad" ? avoidsMask | MAJOR_ACTIVITIES_MASK : avoidsMask;
-  return { favours: listActivities(favoursMask & ~excludedMask), avoids: listActivities(avoidsMask) };
+/** @throws RangeError when `date` is not a `YYYY-MM-DD` date in 1900–2100. */
+export function computeDayAlmanac(date: string): DayAlmanac {
+  assertSupportedDate(date);
+  return buildDayAlmanac(rateDay(date));
 }

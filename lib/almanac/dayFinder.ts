@@ -1,27 +1,24 @@
+import { DAY_CYCLE_ROWS } from "@/data/generated/almanacTables";
+import { clampDate, compareDates, type DateRange, listDates } from "@/lib/calendar/dateRange";
 import {
   addDays,
-  convertDateToDayNumber,
-  convertDayNumberToDate,
   countDaysBetween,
   findDateError,
   getWeekdayIndex,
   MAX_DATE,
   MIN_DATE,
 } from "@/lib/calendar/solarDate";
-import { getOppositeBranch, getYearStemBranch, type StemBranch } from "@/lib/calendar/stemBranch";
-import { createRange } from "@/lib/math/range";
+import { getCycleIndex, getOppositeBranch, getYearStemBranch, type StemBranch } from "@/lib/calendar/stemBranch";
 
-import { ACTIVITIES, hasActivity, type Activity } from "./activities";
-import { computeDayAlmanac, type DayAlmanac } from "./dayAlmanac";
-import { getDayStarsById, type DayStarId } from "./dayStars";
+import { ACTIVITIES, type Activity, hasActivity } from "./activities";
+import { buildDayAlmanac, type DayAlmanac } from "./dayAlmanac";
+import { type DayStarId, getDayStarsById } from "./dayStars";
 import { DEITIES } from "./deities";
-import { OFFICERS, type OfficerId } from "./officers";
+import { type OfficerId, OFFICERS } from "./officers";
+import { rateDay, resolveActivities } from "./ratedDay";
 
-export interface DayQuery {
-  /** The first date to search, `YYYY-MM-DD`. */
-  startDate: string;
-  /** The last date to search, at most `MAX_RANGE_DAYS` after `startDate`. */
-  endDate: string;
+/** `endDate` is at most `MAX_RANGE_DAYS` after `startDate`. */
+interface DayQuery extends DateRange {
   activity: Activity;
   /** Days that clash with any of these lunar birth years are excluded. */
   birthLunarYears?: readonly number[];
@@ -31,7 +28,7 @@ export interface DayQuery {
 export type DateRangeError = "invalidStartDate" | "invalidEndDate" | "reversed" | "tooLong";
 
 /** What recommends a day for an activity. */
-export interface DayReasons {
+interface DayReasons {
   isDeityAuspicious: boolean;
   /** The day's officer, when it favours the activity. */
   officer: OfficerId | null;
@@ -61,17 +58,18 @@ export function findAuspiciousDays(query: DayQuery): DayAlmanac[] {
   const { startDate, endDate, activity, birthLunarYears = [], weekendsOnly = false } = query;
   const birthYears = birthLunarYears.map(getYearStemBranch);
 
-  return createRange(convertDateToDayNumber(startDate), convertDateToDayNumber(endDate))
-    .map(convertDayNumberToDate)
+  return listDates({ startDate, endDate })
     .filter((date) => !weekendsOnly || getWeekdayIndex(date) >= SATURDAY_INDEX)
-    .map(computeDayAlmanac)
-    .filter((day) => day.favours.includes(activity) && !birthYears.some((birthYear) => hasYearClash(day, birthYear)))
-    .sort((first, second) => second.score - first.score || (first.date < second.date ? -1 : 1));
+    .map(rateDay)
+    .filter((day) => hasActivity(resolveActivities(day).favoursMask, activity))
+    .filter((day) => !birthYears.some((birthYear) => hasYearClash(day.stemBranch.day, birthYear)))
+    .map(buildDayAlmanac)
+    .sort((first, second) => second.score - first.score || compareDates(first.date, second.date));
 }
 
 /** Returns the longest valid range from `startDate`. Near the end of 2100 it starts earlier instead. */
-export function getLongestDateRange(startDate: string): Pick<DayQuery, "startDate" | "endDate"> {
-  const endDate = addDays(startDate, Math.min(MAX_RANGE_DAYS, countDaysBetween(startDate, MAX_DATE)));
+export function getLongestDateRange(startDate: string): DateRange {
+  const endDate = clampDate(addDays(startDate, MAX_RANGE_DAYS));
   return { startDate: addDays(endDate, -MAX_RANGE_DAYS), endDate };
 }
 
@@ -100,9 +98,10 @@ function assertValidQuery({ startDate, endDate, activity }: DayQuery): void {
 }
 
 /** A birth year clashes when the traditional table lists it, or when its branch is opposite the day's (lục xung). */
-function hasYearClash(day: DayAlmanac, birthYear: StemBranch): boolean {
+function hasYearClash(day: StemBranch, birthYear: StemBranch): boolean {
+  const { clashingYears } = DAY_CYCLE_ROWS[getCycleIndex(day)];
   return (
-    birthYear.branch === getOppositeBranch(day.stemBranch.day.branch) ||
-    day.clashingYears.some(({ stem, branch }) => stem === birthYear.stem && branch === birthYear.branch)
+    birthYear.branch === getOppositeBranch(day.branch) ||
+    clashingYears.some(({ stem, branch }) => stem === birthYear.stem && branch === birthYear.branch)
   );
 }

@@ -1,7 +1,7 @@
 import { computeDayScore } from "./dayScore";
 import { DAY_STARS, getDayStarsById } from "./dayStars";
 
-const PLAIN_DAY = { isDeityAuspicious: true, officerRating: "neutral", stars: [], isTabooDay: false };
+const BASE_FACTORS = { isDeityAuspicious: true, officerRating: "neutral", stars: [], isTabooDay: false };
 
 describe("computeDayScore", () => {
   test.each([
@@ -13,22 +13,22 @@ describe("computeDayScore", () => {
     ["a bad star of weight 2", { stars: getDayStarsById(["daiHao"]) }, 58],
     ["a taboo day", { isTabooDay: true }, 52],
   ])("scores %s", (_, overrides, expected) => {
-    expect(computeDayScore({ ...PLAIN_DAY, ...overrides }).score).toBe(expected);
+    expect(computeDayScore({ ...BASE_FACTORS, ...overrides }).score).toBe(expected);
   });
 
   test("limits a taboo day to 59", () => {
     const stars = getDayStarsById(["thienDuc", "nguyetDuc"]);
-    expect(computeDayScore({ ...PLAIN_DAY, stars, isTabooDay: true }).score).toBe(59);
+    expect(computeDayScore({ ...BASE_FACTORS, stars, isTabooDay: true }).score).toBe(59);
   });
 
   test.each(["satChu", "thoTu"])("limits a day with %s to 59", (starId) => {
-    expect(computeDayScore({ ...PLAIN_DAY, stars: getDayStarsById(["thienDuc", starId]) }).score).toBe(59);
+    expect(computeDayScore({ ...BASE_FACTORS, stars: getDayStarsById(["thienDuc", starId]) }).score).toBe(59);
   });
 
   test("gives hoatDieu no points on a thoTu day", () => {
-    expect(computeDayScore({ ...PLAIN_DAY, stars: getDayStarsById(["hoatDieu", "thoTu"]) }).breakdown.goodStars).toBe(
-      0,
-    );
+    expect(
+      computeDayScore({ ...BASE_FACTORS, stars: getDayStarsById(["hoatDieu", "thoTu"]) }).breakdown.goodStars,
+    ).toBe(0);
   });
 
   test.each([
@@ -36,6 +36,6 @@ describe("computeDayScore", () => {
     ["bad", 0],
   ])("clamps the sum of every %s star to %i", (polarity, expected) => {
     const stars = DAY_STARS.filter((star) => star.polarity === polarity);
-    expect(computeDayScore({ ...PLAIN_DAY, stars }).score).toBe(expected);
+    expect(computeDayScore({ ...BASE_FACTORS, stars }).score).toBe(expected);
   });
 });

@@ -1,4 +1,6 @@
-import { selectEffectiveStars, type DayStar, type DayStarId } from "./dayStars";
+import { clampNumber } from "@/lib/math/clamp";
+
+import { type DayStar, getDayStarsById } from "./dayStars";
 import { MIN_GOOD_SCORE, type Rating } from "./rating";
 
 /** Signed points that add up to the day's score. */
@@ -30,28 +32,36 @@ const POINTS_PER_STAR_WEIGHT: Record<DayStar["polarity"], number> = { good: 2, b
 const TABOO_DAY_POINTS = -10;
 
 /** Stars that custom treats as taboo days: they limit the score in the same way. */
-const TABOO_STAR_IDS: readonly DayStarId[] = ["satChu", "thoTu"];
+const TABOO_STARS = getDayStarsById(["satChu", "thoTu"]);
+const [THO_TU_STAR] = getDayStarsById(["thoTu"]);
 
 /** Tradition defines no numeric score. This formula and the star weights are the app's own, and model-labelled. */
 export function computeDayScore(factors: ScoreFactors): { score: number; breakdown: ScoreBreakdown } {
   const deity = factors.isDeityAuspicious ? DEITY_POINTS : -DEITY_POINTS;
   const officer = OFFICER_POINTS[factors.officerRating];
-  const { good: goodStars, bad: badStars } = sumStarPoints(factors.stars);
+  const stars = selectEffectiveStars(factors.stars);
+  const goodStars = sumStarPoints(stars, "good");
+  const badStars = sumStarPoints(stars, "bad");
   const tabooDays = factors.isTabooDay ? TABOO_DAY_POINTS : 0;
   const total = BASE_POINTS + deity + officer + goodStars + badStars + tabooDays;
 
-  const hasTaboo = factors.isTabooDay || factors.stars.some((star) => TABOO_STAR_IDS.includes(star.id));
-  const score = Math.max(0, Math.min(total, hasTaboo ? MAX_TABOO_SCORE : MAX_SCORE));
+  const hasTaboo = factors.isTabooDay || TABOO_STARS.some((star) => stars.includes(star));
+  const score = clampNumber(total, 0, hasTaboo ? MAX_TABOO_SCORE : MAX_SCORE);
   return {
     score,
     breakdown: { base: BASE_POINTS, deity, officer, goodStars, badStars, tabooDays, limit: score - total },
   };
 }
 
-function sumStarPoints(stars: readonly DayStar[]): Record<DayStar["polarity"], number> {
-  const points = { good: 0, bad: 0 };
-  for (const { polarity, weight } of selectEffectiveStars(stars)) {
-    points[polarity] += POINTS_PER_STAR_WEIGHT[polarity] * weight;
+/** Hoạt Điệu has no good effect on a Thọ Tử day. */
+function selectEffectiveStars(stars: readonly DayStar[]): readonly DayStar[] {
+  return stars.includes(THO_TU_STAR) ? stars.filter((star) => star.id !== "hoatDieu") : stars;
+}
+
+function sumStarPoints(stars: readonly DayStar[], polarity: DayStar["polarity"]): number {
+  let points = 0;
+  for (const star of stars) {
+    if (star.polarity === polarity) points += POINTS_PER_STAR_WEIGHT[polarity] * star.weight;
   }
   return points;
 }

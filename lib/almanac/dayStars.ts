@@ -18,7 +18,7 @@ function omitGeneralVerdict(activities: ActivityList): ActivityList {
 
 /**
  * Stars conflict on almost every day, and counting every warning would leave about 18 wedding days a year.
- * A lighter star therefore loses its general verdict, and the lightest bad stars affect only the score.
+ * A low-weight star therefore loses its general verdict, and a bad star of weight 1 affects only the score.
  */
 function createStarEffect({ polarity, weight, favours, avoids }: DayStarRow): ActivityEffect {
   const favoursByWeight = { 1: omitGeneralVerdict(favours), 2: favours, 3: favours };
@@ -39,11 +39,6 @@ export const DAY_STARS: readonly DayStar[] = DAY_STAR_ROWS.map((row) => ({
 /** `lunarMonth` is 1..12, and a leap month uses its base number. `dayCycleIndex` is 0..59. */
 export function findDayStars(lunarMonth: number, dayCycleIndex: number): DayStar[] {
   return DAY_STAR_INDEXES[lunarMonth - 1][dayCycleIndex].map((starIndex) => DAY_STARS[starIndex]);
-}
-
-/** Returns the stars that count toward the score. Hoạt Điệu has no good effect on a Thọ Tử day. */
-export function selectEffectiveStars(stars: readonly DayStar[]): readonly DayStar[] {
-  return stars.some((star) => star.id === "thoTu") ? stars.filter((star) => star.id !== "hoatDieu") : stars;
 }
 
 /** Returns the stars that have the given ids, in table order. */

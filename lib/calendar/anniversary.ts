@@ -1,5 +1,12 @@
-import { convertLunarToDayNumber, getLunarMonthDayCount } from "./lunarCalendar";
-import { convertDayNumberToDate, MAX_YEAR, MIN_YEAR } from "./solarDate";
+import { clampDate, containsDate } from "./dateRange";
+import {
+  convertLunarToDayNumber,
+  convertSolarToLunar,
+  getLunarMonthDayCount,
+  MAX_LUNAR_DAY,
+  MIN_LUNAR_YEAR,
+} from "./lunarCalendar";
+import { convertDayNumberToDate, MAX_DATE, MAX_YEAR } from "./solarDate";
 
 /** A lunar date that recurs every year. */
 export interface Anniversary {
@@ -8,11 +15,6 @@ export interface Anniversary {
   /** 1..30. */
   day: number;
 }
-
-export const MAX_LUNAR_DAY = 30;
-
-/** January 1900 belongs to the lunar year 1899. */
-export const MIN_LUNAR_YEAR = MIN_YEAR - 1;
 
 /**
  * Returns the solar date on which an anniversary is observed in `lunarYear`. A year that repeats the month uses the
@@ -27,4 +29,11 @@ export function findAnniversaryDate({ month, day }: Anniversary, lunarYear: numb
   const lunarDate = { year: lunarYear, month, day, leap: false };
   if (day === MAX_LUNAR_DAY) lunarDate.day = getLunarMonthDayCount(lunarDate);
   return convertDayNumberToDate(convertLunarToDayNumber(lunarDate));
+}
+
+/** Returns the first date of an anniversary on or after `startDate`, or null when that would be after 2100. */
+export function findNextAnniversaryDate(anniversary: Anniversary, startDate: string): string | null {
+  const { year } = convertSolarToLunar(clampDate(startDate));
+  const dates = [year, Math.min(year + 1, MAX_YEAR)].map((lunarYear) => findAnniversaryDate(anniversary, lunarYear));
+  return dates.find((date) => containsDate({ startDate, endDate: MAX_DATE }, date)) ?? null;
 }

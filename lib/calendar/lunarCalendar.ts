@@ -11,8 +11,10 @@ import {
   convertDayNumberToMillis,
   type DateError,
   MAX_DATE,
+  MAX_DAY_NUMBER,
   MAX_YEAR,
   MIN_DATE,
+  MIN_DAY_NUMBER,
   MIN_YEAR,
 } from "./solarDate";
 
@@ -31,9 +33,9 @@ type LunarMonthKey = Omit<LunarDate, "day">;
 
 export type LunarDateError = DateError | "nonexistentLeapMonth" | "nonexistentDay";
 
-const MAX_MONTH_DAY_COUNT = 30;
-const MIN_DAY_NUMBER = convertDateToDayNumber(MIN_DATE);
-const MAX_DAY_NUMBER = convertDateToDayNumber(MAX_DATE);
+export const MAX_LUNAR_DAY = 30;
+/** January 1900 belongs to the lunar year 1899. */
+export const MIN_LUNAR_YEAR = MIN_YEAR - 1;
 
 function isOrdinal(value: number, maxValue: number): boolean {
   return Number.isInteger(value) && value >= 1 && value <= maxValue;
@@ -113,11 +115,10 @@ export function findLunarDateError(
   calendarOffsetHours: number = VIETNAM_OFFSET_HOURS,
 ): LunarDateError | null {
   const { year, month, day } = lunarDate;
-  if (!Number.isInteger(year) || !isOrdinal(month, MONTHS_PER_COMMON_YEAR) || !isOrdinal(day, MAX_MONTH_DAY_COUNT)) {
+  if (!Number.isInteger(year) || !isOrdinal(month, MONTHS_PER_COMMON_YEAR) || !isOrdinal(day, MAX_LUNAR_DAY)) {
     return "malformed";
   }
-  // January 1900 belongs to the lunar year 1899.
-  if (year < MIN_YEAR - 1 || year > MAX_YEAR) return "outOfRange";
+  if (year < MIN_LUNAR_YEAR || year > MAX_YEAR) return "outOfRange";
 
   const lunarMonth = findLunarMonth(lunarDate, calendarOffsetHours);
   if (!lunarMonth) return "nonexistentLeapMonth";

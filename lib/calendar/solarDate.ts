@@ -1,4 +1,4 @@
-/** A Gregorian date. `month` is 1..12. Between modules a date travels as a `YYYY-MM-DD` string. */
+/** A Gregorian date. `month` is 1..12. Modules pass a date as a `YYYY-MM-DD` string. */
 export interface SolarDate {
   year: number;
   month: number;
@@ -20,6 +20,9 @@ export const MILLIS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_DAY_NUMBER = 2_440_588;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const COMMON_YEAR_MONTH_DAY_COUNTS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+export const MIN_DAY_NUMBER = convertDateToDayNumber(MIN_DATE);
+export const MAX_DAY_NUMBER = convertDateToDayNumber(MAX_DATE);
 
 export function getSolarMonthDayCount(year: number, month: number): number {
   const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);

@@ -1,6 +1,6 @@
-import { createCalendarDay } from "@/lib/almanac/calendarDay";
-import { rateDay } from "@/lib/almanac/dayAlmanac";
+import { rateDay } from "@/lib/almanac/ratedDay";
 import type { Rating } from "@/lib/almanac/rating";
+import { containsDate, type DateRange, listDates } from "@/lib/calendar/dateRange";
 import type { LunarDate } from "@/lib/calendar/lunarCalendar";
 import {
   addDays,
@@ -13,7 +13,6 @@ import {
 } from "@/lib/calendar/solarDate";
 import { createRange } from "@/lib/math/range";
 
-import { containsDate, listDates } from "./dateRange";
 import type { LunarEvent } from "./lunarEvent";
 import { listOccasions, MOON_DAYS, type Occasion } from "./occasions";
 
@@ -30,6 +29,7 @@ export interface GridDay {
 }
 
 interface MonthGrid {
+  monthRange: DateRange;
   /** Four to six weeks from Monday to Sunday, except that the last week of 2100 ends on Friday 31 December. */
   weeks: GridDay[][];
   /** The occasions of the month itself, in date order. */
@@ -61,12 +61,12 @@ export function computeMonthGrid({ year, month }: SolarMonth, events: LunarEvent
   const occasions = listOccasions(events, gridRange);
 
   const days = listDates(gridRange).map((date): GridDay => {
-    const calendarDay = createCalendarDay(date);
+    const { calendarDay, rating } = rateDay(date);
     const { lunarDate } = calendarDay;
     return {
       date,
       lunarDate,
-      rating: rateDay(calendarDay).rating,
+      rating,
       isInMonth: containsDate(monthRange, date),
       isMoonDay: MOON_DAYS.some(({ lunarDay }) => lunarDay === lunarDate.day),
       occasions: occasions.filter((occasion) => occasion.date === date),
@@ -75,6 +75,7 @@ export function computeMonthGrid({ year, month }: SolarMonth, events: LunarEvent
 
   const weekCount = Math.ceil(days.length / DAYS_PER_WEEK);
   return {
+    monthRange,
     weeks: createRange(0, weekCount - 1).map((index) => days.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK)),
     occasions: occasions.filter(({ date }) => containsDate(monthRange, date)),
   };

@@ -3,10 +3,10 @@ import { createCalendarDay } from "@/lib/almanac/calendarDay";
 import { type FestivalId, findFestivals } from "@/lib/almanac/festivals";
 import { findAnniversaryDate } from "@/lib/calendar/anniversary";
 import { VIETNAM_OFFSET_HOURS } from "@/lib/calendar/calendarEvents";
+import { compareDates, containsDate, type DateRange, listDates, listLunarYears } from "@/lib/calendar/dateRange";
 import { getLunarMonths } from "@/lib/calendar/lunarMonths";
 import { convertDayNumberToDate } from "@/lib/calendar/solarDate";
 
-import { compareDates, containsDate, type DateRange, listDates, listLunarYears } from "./dateRange";
 import type { LunarEvent } from "./lunarEvent";
 
 export const MOON_DAYS = [
@@ -15,7 +15,7 @@ export const MOON_DAYS = [
 ] as const;
 export type MoonDayId = (typeof MOON_DAYS)[number]["id"];
 
-export interface EventOccasion {
+interface EventOccasion {
   type: "event";
   /** The id of `event`. */
   id: string;
@@ -45,12 +45,7 @@ export function getOccasionKey({ type, id, date }: Occasion): string {
   return `${type}:${id}:${date}`;
 }
 
-/** The sort is stable, so occasions on one date keep their order. */
-function sortByDate<Item extends Occasion>(occasions: Item[]): Item[] {
-  return occasions.sort((first, second) => compareDates(first.date, second.date));
-}
-
-/** Returns every occurrence of `events` in `range`, in date order. */
+/** Returns every occurrence of `events` in `range`, unsorted. */
 export function listEventOccasions(events: LunarEvent[], range: DateRange): EventOccasion[] {
   const occasions = listLunarYears(range).flatMap((lunarYear) =>
     events.map((event): EventOccasion => ({
@@ -60,7 +55,7 @@ export function listEventOccasions(events: LunarEvent[], range: DateRange): Even
       event,
     })),
   );
-  return sortByDate(occasions.filter(({ date }) => containsDate(range, date)));
+  return occasions.filter(({ date }) => containsDate(range, date));
 }
 
 /** Returns days 1 and 15 of every lunar month in `range`, leap months included, in date order. */
@@ -88,5 +83,6 @@ export function listOccasions(events: LunarEvent[], range: DateRange): Occasion[
   const festivals = listFestivalOccasions(range);
   const namedMoonDates = festivals.filter(({ id }) => MOON_DAY_FESTIVALS.includes(id)).map(({ date }) => date);
   const moonDays = listMoonDayOccasions(range).filter(({ date }) => !namedMoonDates.includes(date));
-  return sortByDate([...listEventOccasions(events, range), ...festivals, ...moonDays]);
+  const occasions = [...listEventOccasions(events, range), ...festivals, ...moonDays];
+  return occasions.sort((first, second) => compareDates(first.date, second.date));
 }

@@ -1,7 +1,7 @@
+import { compareDates } from "@/lib/calendar/dateRange";
 import { addDays } from "@/lib/calendar/solarDate";
 import type { LocalDateTime } from "@/lib/timezone/utcOffset";
 
-import { compareDates } from "./dateRange";
 import type { LunarEvent } from "./lunarEvent";
 import { listEventOccasions, listMoonDayOccasions, type MoonDayId, type Occasion } from "./occasions";
 
@@ -28,7 +28,7 @@ function planReminder(occasion: Occasion, leadDays: number): PlannedReminder {
   return { occasion, triggerDate: addDays(occasion.date, -leadDays) };
 }
 
-/** Cuts between two dates, so that the plan is complete up to its last date, unless the first date alone is too full. */
+/** Cuts between two dates, so that the plan is complete up to its last date, unless one date exceeds the limit. */
 function limitReminders(reminders: PlannedReminder[]): PlannedReminder[] {
   if (reminders.length <= MAX_REMINDER_COUNT) return reminders;
   const firstOmittedDate = reminders[MAX_REMINDER_COUNT].triggerDate;

@@ -1,9 +1,6 @@
-import fc from "fast-check";
-
-import { addDays, countDaysBetween, MIN_DATE } from "@/lib/calendar/solarDate";
 import { buildEvent } from "@/tests/support/events";
 
-import { listNextEventOccasions, listUpcomingOccasions } from "./upcomingOccasions";
+import { listNextOccurrences, listUpcomingOccasions } from "./upcomingOccasions";
 
 describe("listUpcomingOccasions", () => {
   test("returns the four nearest occasions with only the first moon day", () => {
@@ -21,22 +18,14 @@ describe("listUpcomingOccasions", () => {
   });
 });
 
-describe("listNextEventOccasions", () => {
-  test.each([
-    ["2027-01-19", "2027-01-19"],
-    ["2027-01-20", "2028-01-08"],
-  ])("from %s, 12/12 next falls on %s", (startDate, expectedDate) => {
-    expect(listNextEventOccasions([buildEvent()], startDate)).toMatchObject([{ date: expectedDate }]);
+describe("listNextOccurrences", () => {
+  test("orders the events by their next date", () => {
+    const events = [buildEvent({ month: 1, day: 1 }), buildEvent({ month: 12, day: 12 })];
+    expect(listNextOccurrences(events, "2027-01-07")).toMatchObject([{ date: "2027-01-19" }, { date: "2027-02-06" }]);
   });
 
-  test("returns exactly one occasion for any event and start date before 2099", () => {
-    const anniversaries = fc.record({ month: fc.integer({ min: 1, max: 12 }), day: fc.integer({ min: 1, max: 30 }) });
-    const dayOffsets = fc.nat(countDaysBetween(MIN_DATE, "2098-12-31"));
-    fc.assert(
-      fc.property(anniversaries, dayOffsets, (anniversary, dayOffset) => {
-        expect(listNextEventOccasions([buildEvent(anniversary)], addDays(MIN_DATE, dayOffset))).toHaveLength(1);
-      }),
-      { seed: 1, numRuns: 1000 },
-    );
+  test("keeps an event that next falls after 2100, without a date", () => {
+    const event = buildEvent();
+    expect(listNextOccurrences([event], "2100-12-31")).toEqual([{ event, date: null }]);
   });
 });

@@ -1,20 +1,17 @@
 import type { i18n as I18n } from "i18next";
 
-import { createCalendarDay } from "@/lib/almanac/calendarDay";
-import { rateDay } from "@/lib/almanac/dayAlmanac";
+import { rateDay } from "@/lib/almanac/ratedDay";
 import type { Rating } from "@/lib/almanac/rating";
-import { convertDateToDayNumber, convertDayNumberToDate, MAX_DATE, MIN_DATE } from "@/lib/calendar/solarDate";
+import { listDates } from "@/lib/calendar/dateRange";
+import { addDays } from "@/lib/calendar/solarDate";
+import { getCycleIndex, getCycleStemBranch } from "@/lib/calendar/stemBranch";
 import { createRange } from "@/lib/math/range";
-import { createFormatters, type Formatters } from "@/lib/text/formatters";
-
-import { cacheTemplates, type WidgetTFunction } from "./templateCache";
+import { createFormatters } from "@/lib/text/formatters";
+import { cacheTemplates } from "@/lib/text/templateCache";
 
 const TIMELINE_DAY_COUNT = 366;
 /** Zone offsets span 26 hours, so travelling west can move the local date back by up to two days. */
 const PAST_DAY_COUNT = 2;
-
-const MIN_DAY_NUMBER = convertDateToDayNumber(MIN_DATE);
-const MAX_DAY_NUMBER = convertDateToDayNumber(MAX_DATE);
 
 /** One day, already localized. Other apps can read the Android widget's image, so a row holds no profile data. */
 export interface WidgetRow {
@@ -35,27 +32,31 @@ export interface WidgetTimeline {
   fallbackMessage: string;
 }
 
-function buildRow(date: string, t: WidgetTFunction, formatters: Formatters): WidgetRow {
-  const calendarDay = createCalendarDay(date);
-  const { stemBranch, rating, score } = rateDay(calendarDay);
-  return {
-    date,
-    solarText: formatters.formatWeekdayDate(date),
-    lunarLabel: t("calendars.lunar"),
-    lunarText: formatters.formatLunarDayMonth(calendarDay.lunarDate),
-    stemBranchText: t("widget:stemBranchDay", { stemBranch: formatters.formatStemBranch(stemBranch.day) }),
-    rating,
-    scoreText: t(`widget:scores.${rating}`, { score }),
-  };
+function buildRows(dates: string[], i18n: I18n): WidgetRow[] {
+  const t = cacheTemplates<["widget"]>(i18n);
+  const { formatWeekdayDate, formatLunarDayMonth, formatStemBranch } = createFormatters(t);
+  const lunarLabel = t("calendars.lunar");
+  const stemBranchTexts = createRange(0, 59).map((cycleIndex) =>
+    t("widget:stemBranchDay", { stemBranch: formatStemBranch(getCycleStemBranch(cycleIndex)) }),
+  );
+
+  return dates.map((date) => {
+    const { calendarDay, stemBranch, rating, score } = rateDay(date);
+    return {
+      date,
+      solarText: formatWeekdayDate(date),
+      lunarLabel,
+      lunarText: formatLunarDayMonth(calendarDay.lunarDate),
+      stemBranchText: stemBranchTexts[getCycleIndex(stemBranch.day)],
+      rating,
+      scoreText: t(`widget:scores.${rating}`, { score }),
+    };
+  });
 }
 
 /** Builds the rows of 366 days, from two days before `currentDate`. Days outside 1900–2100 are omitted. */
 export function buildWidgetTimeline(currentDate: string, i18n: I18n): WidgetTimeline {
-  const t = cacheTemplates(i18n);
-  const formatters = createFormatters(t);
-  const firstDayNumber = convertDateToDayNumber(currentDate) - PAST_DAY_COUNT;
-  const rows = createRange(firstDayNumber, firstDayNumber + TIMELINE_DAY_COUNT - 1)
-    .filter((dayNumber) => dayNumber >= MIN_DAY_NUMBER && dayNumber <= MAX_DAY_NUMBER)
-    .map((dayNumber) => buildRow(convertDayNumberToDate(dayNumber), t, formatters));
-  return { rows, fallbackMessage: t("widget:outdated") };
+  const startDate = addDays(currentDate, -PAST_DAY_COUNT);
+  const endDate = addDays(startDate, TIMELINE_DAY_COUNT - 1);
+  return { rows: buildRows(listDates({ startDate, endDate }), i18n), fallbackMessage: i18n.t("widget:outdated") };
 }

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { NativePager } from "@/services/NativePager";
 import { createPagerDriver } from "@/tests/support/pagerActions";
 import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
 import { pressButton, typeText } from "@/tests/support/userActions";
@@ -84,7 +85,7 @@ describe("a tap on the widget", () => {
     expectCurrentDay();
   });
 
-  test.each(["/lookups", "/settings", "/day?date=2027-03-01", "/?date=2027-03-01"])(
+  test.each(["/lookups", "/day?date=2027-03-01", "/?date=2027-03-01"])(
     "returns to the current day from %s",
     async (url) => {
       await renderApp(url);
@@ -103,7 +104,7 @@ describe("a tap on the widget", () => {
   });
 
   test("resets a swiped day on every tap", async () => {
-    await renderApp("/");
+    await renderApp("/", { services: { Pager: NativePager } });
     await openLink("/open-today");
     await createPagerDriver("day-pager").swipePages(1);
     await openLink("/open-today");

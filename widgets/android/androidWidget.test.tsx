@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { IANAZone } from "luxon";
 import { AppRegistry, NativeModules, Platform } from "react-native";
 
 import { COLORS } from "@/constants/colors";
 import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
 import { useSettingsStore } from "@/stores/settingsStore";
+import { createFixedClock, MIDNIGHT_CASES } from "@/tests/support/widgetClock";
 import { resetStores } from "@/tests/support/zustandMock";
 import { registerWidget } from "@/widgets/registerWidget";
 
@@ -18,20 +18,17 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask").moc
 jest.replaceProperty(Platform, "OS", "android");
 NativeModules.AndroidWidget = { drawWidgetById, getWidgetInfo: async () => [WIDGET_INFO] };
 
-let zoneId;
+const clock = {};
 let publisher;
 
-function setClock(instant, newZoneId = "Asia/Ho_Chi_Minh") {
-  jest.useFakeTimers({ now: new Date(instant) });
-  zoneId = newZoneId;
+function setClock(instant, zoneId) {
+  Object.assign(clock, createFixedClock(instant, zoneId));
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   setClock("2027-01-08T10:00+07:00");
-  publisher = registerWidget({
-    getNowMillis: () => Date.now(),
-    getUtcOffsetMinutes: () => IANAZone.create(zoneId).offset(Date.now()),
-  });
+  publisher = registerWidget(clock);
 });
 
 async function publishTimeline(currentDate, language = "vi") {
@@ -107,7 +104,7 @@ describe("the layout", () => {
   });
 });
 
-test("publishTimeline redraws a placed widget with the new rows", async () => {
+test("publishTimeline redraws an existing widget with the new rows", async () => {
   await publishTimeline("2027-01-08", "zh");
 
   expect(listTexts(getDrawnTree())).toContain("腊月初一");
@@ -120,17 +117,9 @@ describe("the headless task", () => {
     expect(listTexts(await runTask())).toContain("Friday, 8 Jan 2027");
   });
 
-  test.each([
-    ["2027-01-08T23:59+07:00", "Asia/Ho_Chi_Minh", "Thứ Sáu, 8/1/2027"],
-    ["2027-01-09T00:00+07:00", "Asia/Ho_Chi_Minh", "Thứ Bảy, 9/1/2027"],
-    // 14 March has 23 hours, and 7 November has 25.
-    ["2027-03-14T23:59-07:00", "America/Los_Angeles", "Chủ Nhật, 14/3/2027"],
-    ["2027-03-15T00:00-07:00", "America/Los_Angeles", "Thứ Hai, 15/3/2027"],
-    ["2027-11-07T23:59-08:00", "America/Los_Angeles", "Chủ Nhật, 7/11/2027"],
-    ["2027-11-08T00:00-08:00", "America/Los_Angeles", "Thứ Hai, 8/11/2027"],
-  ])("at %s in %s shows %s", async (instant, instantZoneId, expectedText) => {
+  test.each(MIDNIGHT_CASES)("at %s in %s shows %s", async (instant, zoneId, expectedText) => {
     await publishTimeline("2027-01-08");
-    setClock(instant, instantZoneId);
+    setClock(instant, zoneId);
 
     expect(listTexts(await runTask())).toContain(expectedText);
   });

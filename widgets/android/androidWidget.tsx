@@ -2,7 +2,7 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-and
 
 import { buildWidgetTimeline, type WidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
-import { type Clock, getLocalDate } from "@/services/clock";
+import { type Clock, readLocalTime } from "@/services/clock";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createWidgetProps, WIDGET_NAME, type WidgetProps } from "@/widgets/widgetProps";
 
@@ -22,7 +22,7 @@ async function loadWidgetProps(date: string): Promise<WidgetProps> {
 /** Registers the headless task that LunarDateWidget.kt starts for each update. */
 export function registerWidgetTask(clock: Clock): void {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
-    const props = await loadWidgetProps(getLocalDate(clock));
+    const props = await loadWidgetProps(readLocalTime(clock).date);
     renderWidget(<AndroidWidgetLayout {...props} widgetInfo={widgetInfo} />);
   });
 }
@@ -32,7 +32,7 @@ export async function publishTimeline({ rows }: WidgetTimeline, clock: Clock): P
   await requestWidgetUpdate({
     widgetName: WIDGET_NAME,
     renderWidget: async (widgetInfo) => {
-      const props = await loadWidgetProps(getLocalDate(clock));
+      const props = await loadWidgetProps(readLocalTime(clock).date);
       return <AndroidWidgetLayout {...props} widgetInfo={widgetInfo} />;
     },
   });

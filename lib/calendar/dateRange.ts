@@ -1,6 +1,14 @@
-import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
-import { convertDateToDayNumber, convertDayNumberToDate, MAX_DATE, MIN_DATE } from "@/lib/calendar/solarDate";
 import { createRange } from "@/lib/math/range";
+
+import { convertSolarToLunar } from "./lunarCalendar";
+import {
+  convertDateToDayNumber,
+  convertDayNumberToDate,
+  MAX_DATE,
+  MAX_DAY_NUMBER,
+  MIN_DATE,
+  MIN_DAY_NUMBER,
+} from "./solarDate";
 
 /** Includes both ends. The functions here ignore any part of it that is outside 1900–2100. */
 export interface DateRange {
@@ -24,10 +32,10 @@ export function containsDate({ startDate, endDate }: DateRange, date: string): b
   return date >= startDate && date <= endDate && date === clampDate(date);
 }
 
-export function listDates(range: DateRange): string[] {
-  return createRange(convertDateToDayNumber(range.startDate), convertDateToDayNumber(range.endDate))
-    .map(convertDayNumberToDate)
-    .filter((date) => containsDate(range, date));
+export function listDates({ startDate, endDate }: DateRange): string[] {
+  const firstDayNumber = Math.max(convertDateToDayNumber(startDate), MIN_DAY_NUMBER);
+  const lastDayNumber = Math.min(convertDateToDayNumber(endDate), MAX_DAY_NUMBER);
+  return createRange(firstDayNumber, lastDayNumber).map(convertDayNumberToDate);
 }
 
 /** Returns the lunar years that overlap the range. */

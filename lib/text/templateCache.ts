@@ -1,6 +1,4 @@
-import type { i18n as I18n, TFunction } from "i18next";
-
-export type WidgetTFunction = TFunction<["common", "widget"]>;
+import type { FlatNamespace, i18n as I18n, TFunction } from "i18next";
 
 /** Splitting a template on this pattern puts its literals at even indexes and its variable names at odd ones. */
 const VARIABLE_PATTERN = /{{(\w+)}}/;
@@ -11,10 +9,12 @@ function readTemplate(i18n: I18n, key: string): string {
 }
 
 /**
- * Returns a `t` that reads each template once and fills in its variables itself. A year of rows needs about 5,000
- * calls, and i18next's own `t` takes over 30 µs per call on Hermes. Only plain `{{variable}}` interpolation works.
+ * Returns a `t` for code that formats hundreds of strings in one frame: i18next's own takes over 30 µs per call on
+ * Hermes. It reads each template once, and supports only plain `{{variable}}` interpolation.
  */
-export function cacheTemplates(i18n: I18n): WidgetTFunction {
+export function cacheTemplates<Namespaces extends FlatNamespace[] = []>(
+  i18n: I18n,
+): TFunction<["common", ...Namespaces]> {
   const partsByKey = new Map<string, string[]>();
 
   function translate(key: string, values?: Record<string, string | number>): string {
@@ -28,5 +28,5 @@ export function cacheTemplates(i18n: I18n): WidgetTFunction {
     return text;
   }
 
-  return translate as WidgetTFunction;
+  return translate as TFunction<["common", ...Namespaces]>;
 }
