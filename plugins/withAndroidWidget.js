@@ -16,6 +16,7 @@ const WIDGET_OPTIONS = {
   name: WIDGET_NAME,
   label: "@string/app_name",
   description: GALLERY_TEXTS.en.description,
+  previewImage: "./assets/images/widget-preview.png",
   minWidth: "110dp",
   minHeight: "110dp",
   targetCellWidth: 2,

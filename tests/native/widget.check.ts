@@ -78,11 +78,14 @@ describe("the Android widget", () => {
     expect(intentFilter.action).toContainEqual({ $: { "android:name": action } });
   });
 
-  test("also updates every 30 minutes", async () => {
+  test.each([
+    ["also updates every 30 minutes", "android:updatePeriodMillis", "1800000"],
+    ["has a preview image for the picker", "android:previewImage", "@drawable/lunardatewidget_preview"],
+  ])("%s", async (_, attributeName, expectedValue) => {
     const [metaData] = (await readReceiver())["meta-data"];
     const resource = await readAndroidXmlResource(metaData.$["android:resource"]);
 
-    expect(resource["appwidget-provider"].$["android:updatePeriodMillis"]).toBe("1800000");
+    expect(resource["appwidget-provider"].$[attributeName]).toBe(expectedValue);
   });
 
   test("has our Kotlin receiver in the package that the manifest names", () => {
