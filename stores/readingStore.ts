@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
+import { MAX_OFFSET_MINUTES, MIN_OFFSET_MINUTES } from "@/lib/birth/birthTime";
 import { isLineValue, LINE_COUNT, type LineValue } from "@/lib/iching/lines";
-import { MAX_OFFSET_MINUTES, MIN_OFFSET_MINUTES, TIME_PATTERN } from "@/lib/birth/birthTime";
 import { type DealtCard, SPREAD_POSITION_IDS } from "@/lib/tarot/celticCross";
 import { TAROT_CARD_IDS } from "@/lib/tarot/deck";
 

@@ -5,9 +5,9 @@ import type { ScrollView } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useSelectedProfile } from "@/hooks/useProfiles";
+import { clampDate } from "@/lib/calendar/dateRange";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import { MIN_YEAR } from "@/lib/calendar/solarDate";
-import { clampDate } from "@/lib/calendar/dateRange";
 import { selectProfile } from "@/stores/profileStore";
 
 import { CheckScreen } from "./CheckScreen";

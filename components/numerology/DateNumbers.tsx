@@ -10,9 +10,9 @@ import type { SolarDate } from "@/lib/calendar/solarDate";
 import { computeLifePath, computeRulingNumber, type RulingNumber } from "@/lib/numerology/dateNumbers";
 import type { Reduction } from "@/lib/numerology/reduction";
 
+import { Calculation } from "./Calculation";
 import { formatRulingNumber } from "./formatting";
 import { NumberCard } from "./NumberCard";
-import { Calculation } from "./Calculation";
 
 function RulingNumberCard({ rulingNumber }: { rulingNumber: Reduction<RulingNumber> }): ReactNode {
   const { t } = useTranslation("numerology");

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { mockListLayout } from "@/tests/support/listLayout";
 import { buildProfile } from "@/tests/support/profiles";
 import { renderApp, seedRecord } from "@/tests/support/renderApp";
 import { openField, pressButton, pressElement, selectOption, typeText } from "@/tests/support/userActions";
@@ -16,6 +17,8 @@ async function openLookup(url, profiles = [], options) {
   for (const profile of profiles) await seedRecord(`profile:${profile.id}`, profile);
   return renderApp(url, options);
 }
+
+beforeAll(mockListLayout);
 
 describe("Lookups hub", () => {
   test.each([
