@@ -8,12 +8,14 @@ import { RestoreButton } from "@/components/premium/RestoreButton";
 import { StoreOffer } from "@/components/premium/StoreOffer";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useCanWriteProfile } from "@/hooks/useCanWriteProfile";
 import { useEntitlement } from "@/hooks/useEntitlement";
 import { FREE_PROFILE_LIMIT } from "@/lib/premium/profileLimit";
 
 export default function PremiumRoute(): ReactNode {
   const { t } = useTranslation("premium");
   const { tier, plan } = useEntitlement();
+  const canAddProfile = useCanWriteProfile();
   if (tier === "loading") return <Screen title={t("title")} />;
   return (
     <Screen title={t("title")}>
@@ -22,6 +24,7 @@ export default function PremiumRoute(): ReactNode {
           <Text role="heading" variant="title">
             {t("headline")}
           </Text>
+          {!canAddProfile && <Text color="secondary">{t("limitReached", { limit: FREE_PROFILE_LIMIT })}</Text>}
           <PremiumBenefits />
         </>
       ) : (

@@ -7,6 +7,7 @@ import { ProfileForm } from "@/components/profiles/editor/ProfileForm";
 import { ProfileLoadBoundary } from "@/components/profiles/ProfileLoadBoundary";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { useCanWriteProfile } from "@/hooks/useCanWriteProfile";
 import { useProfiles } from "@/hooks/useProfiles";
 
 export default function ProfileEditorRoute(): ReactNode {
@@ -14,8 +15,10 @@ export default function ProfileEditorRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const profile = useProfiles().find((candidate) => candidate.id === id) ?? null;
   const isNew = id === undefined;
+  const isViewOnly = !useCanWriteProfile(id) && profile !== null;
+  const storedProfileTitle = t(isViewOnly ? "editor.viewTitle" : "editor.editTitle");
   return (
-    <Screen title={t(isNew ? "editor.createTitle" : "editor.editTitle")}>
+    <Screen title={isNew ? t("editor.createTitle") : storedProfileTitle}>
       {isNew || profile ? (
         <ProfileLimitGuard key={id} profile={profile}>
           <ProfileForm profile={profile} />

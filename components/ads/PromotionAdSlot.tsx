@@ -9,7 +9,7 @@ import type { AdSlotProps } from "@/services/adSlot";
 
 const PROMOTIONS = {
   today: { id: "dayFinder", icon: "search-outline", color: "dayFinder", href: "/day-finder" },
-  charts: { id: "iching", icon: "reorder-three-outline", color: "iching", href: "/iching" },
+  charts: { id: "iching", icon: "book-outline", color: "iching", href: "/iching" },
   lookups: { id: "events", icon: "calendar-outline", color: "lunar", href: "/events" },
   profiles: { id: "premium", icon: "sparkles-outline", color: "gold", href: "/premium" },
 } as const;

@@ -19,7 +19,7 @@ export function PurchaseForm({ products }: { products: Product[] }): ReactNode {
   const { plan, displayPrice } = products.find((product) => product.plan === preferredPlan) ?? products[0];
   const store = PLATFORM_STORE.name;
   return (
-    <>
+    <View className="gap-3">
       <View role="radiogroup" aria-label={t("planGroup")} className="gap-2">
         {products.map((product) => (
           <PlanCard
@@ -37,6 +37,6 @@ export function PurchaseForm({ products }: { products: Product[] }): ReactNode {
       <Text variant="label" color="secondary" className="text-center">
         {t(`plans.${plan}.terms`, { store, price: displayPrice })}
       </Text>
-    </>
+    </View>
   );
 }

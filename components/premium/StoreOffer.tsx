@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Section } from "@/components/ui/Section";
 import { Spinner } from "@/components/ui/Spinner";
 import { selectOfferedProducts } from "@/lib/premium/plans";
 import { PLATFORM_STORE } from "@/services/platformStore";
@@ -27,5 +28,11 @@ export function StoreOffer({ isSubscriber }: { isSubscriber: boolean }): ReactNo
     );
   }
   const products = selectOfferedProducts(query.products, isSubscriber);
-  return products.length > 0 && <PurchaseForm key={String(isSubscriber)} products={products} />;
+  if (products.length === 0) return null;
+  if (!isSubscriber) return <PurchaseForm products={products} />;
+  return (
+    <Section title={t("upgrade")} color="gold">
+      <PurchaseForm products={products} />
+    </Section>
+  );
 }

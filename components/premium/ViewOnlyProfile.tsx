@@ -19,7 +19,7 @@ export function ViewOnlyProfile({ profile }: { profile: Profile }): ReactNode {
     <>
       <ListRow
         title={profile.name}
-        subtitle={useProfileSummary(profile)}
+        subtitle={useProfileSummary(profile, "stacked")}
         trailing={<Chip icon="lock-closed-outline" label={t("premium:profileLimit.viewOnly")} />}
       />
       <SettingsGroup>

@@ -31,7 +31,7 @@ export function ProfileCard({ profile, onDelete }: ProfileCardProps): ReactNode 
   return (
     <HubRow
       title={name}
-      subtitle={useProfileSummary(profile)}
+      subtitle={useProfileSummary(profile, "stacked")}
       gradient={LOOKUP_GRADIENTS[gradientName]}
       emblem={
         <Text aria-hidden variant="title">

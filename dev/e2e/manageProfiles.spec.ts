@@ -1,5 +1,6 @@
-import { createRange } from "@/lib/math/range";
 import { expect } from "@playwright/test";
+
+import { createRange } from "@/lib/math/range";
 
 import { test } from "../browser/fixtures";
 import { searchBirthplace, typeBirthDate } from "../browser/profileEditor";
@@ -20,7 +21,16 @@ test("a profile entered by its lunar birth date is listed after a reload", async
 
   await page.reload();
 
-  await expect(page.getByText("30/1/1968 · Nữ · Mậu Thân")).toBeVisible();
+  await expect(page.getByText("30/1/1968 · Nữ Tuổi Mậu Thân")).toBeVisible();
+});
+
+test("the return key moves the focus from the day to the month and the year", async ({ page, openApp, t }) => {
+  await openApp("/profile-editor");
+  await page.getByRole("textbox", { name: t("units.day"), exact: true }).focus();
+
+  await page.keyboard.type("10\n2\n2024");
+
+  await expect(page.getByText("Âm lịch: 1/1 năm Giáp Thìn")).toBeVisible();
 });
 
 test.describe("with 500 profiles", () => {

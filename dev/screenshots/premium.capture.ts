@@ -9,9 +9,21 @@ function purchaseYearly(page: Page, t: AppFixtures["t"]): Promise<void> {
   return page.getByRole("button", { name: t("premium:plans.yearly.action") }).click();
 }
 
+function restorePurchases(page: Page, t: AppFixtures["t"]): Promise<void> {
+  return page.getByRole("button", { name: t("premium:restore.action") }).click();
+}
+
 captureScreen("premium-plans", { url: "/premium" });
+captureScreen("premium-at-limit", { url: "/premium", records: SAMPLE_PROFILE_RECORDS });
 captureScreen("premium-loading", { url: "/premium?billing=timeout" });
 captureScreen("premium-unavailable", { url: "/premium?billing=fail" });
+captureScreen("premium-offline", {
+  url: "/premium?billing=fail",
+  prepareScreen: async (page, t) => {
+    await page.context().setOffline(true);
+    await restorePurchases(page, t);
+  },
+});
 captureScreen("premium-pending", { url: "/premium?billing=pending", prepareScreen: purchaseYearly });
 captureScreen("premium-declined", { url: "/premium?billing=decline", prepareScreen: purchaseYearly });
 captureScreen("premium-subscriber", { url: "/premium", records: buildPremiumRecords("yearly") });
@@ -20,7 +32,7 @@ captureScreen("premium-terms", { url: "/settings/terms" });
 captureScreen("premium-restored", {
   url: "/settings",
   records: buildPremiumRecords("lifetime"),
-  prepareScreen: (page, t) => page.getByRole("button", { name: t("premium:restore.action") }).click(),
+  prepareScreen: restorePurchases,
 });
 
 captureScreen("profiles-over-limit", { url: "/profiles?ads=production", records: SAMPLE_PROFILE_RECORDS });

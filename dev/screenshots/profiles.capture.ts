@@ -1,3 +1,6 @@
+import { createRange } from "@/lib/math/range";
+import { MAX_NAME_LENGTH } from "@/lib/profiles/profileName";
+
 import { searchBirthplace, typeBirthDate } from "../browser/profileEditor";
 import { buildPremiumRecords } from "../fakes/premiumRecords";
 import { SAMPLE_PROFILE_RECORDS, SAMPLE_PROFILES } from "../sampleProfiles";
@@ -6,9 +9,26 @@ import { captureScreen } from "./captureScreen";
 const [hanoiProfile, saigonProfile, sanJoseProfile, hueProfile] = SAMPLE_PROFILES;
 const records = { ...SAMPLE_PROFILE_RECORDS, ...buildPremiumRecords() };
 
+/** Enough profiles for the search field to appear, with names of the maximum width. */
+const longListRecords = {
+  ...records,
+  ...Object.fromEntries(
+    createRange(1, 4).map((id) => [
+      `profile:${id}`,
+      { ...hueProfile, id: String(id), name: "W".repeat(MAX_NAME_LENGTH) },
+    ]),
+  ),
+};
+
 captureScreen("profiles-empty", { url: "/profiles" });
 captureScreen("profiles-list", { url: "/profiles", records });
 captureScreen("profiles-unreadable", { url: "/profiles", records: { ...records, "profile:invalid": {} } });
+captureScreen("profiles-long-list", { url: "/profiles", records: longListRecords });
+captureScreen("profiles-no-match", {
+  url: "/profiles",
+  records: longListRecords,
+  prepareScreen: (page, t) => page.getByLabel(t("profiles:search.label")).fill("zzzz"),
+});
 captureScreen("profiles-delete", {
   url: "/profiles",
   records,
@@ -39,6 +59,24 @@ captureScreen("profile-editor-lunar", {
     await typeBirthDate(page, t, "1/1/1968");
   },
 });
+captureScreen("profile-editor-future-leap-month", {
+  url: "/profile-editor",
+  prepareScreen: async (page, t) => {
+    await page.getByRole("radio", { name: t("calendars.lunar") }).click();
+    await typeBirthDate(page, t, "1/5/2028");
+  },
+});
+captureScreen("profile-editor-time", {
+  url: "/profile-editor",
+  prepareScreen: (page, t) => page.getByRole("button", { name: `${t("profiles:birthTime.label")}:` }).click(),
+});
+captureScreen("profile-editor-unsaved", {
+  url: "/profile-editor",
+  prepareScreen: async (page, t) => {
+    await typeBirthDate(page, t, "15/6/1970");
+    await page.getByRole("button", { name: t("actions.back") }).click();
+  },
+});
 captureScreen("profile-editor-cities", {
   url: "/profile-editor",
   prepareScreen: (page, t) => searchBirthplace(page, t, "sai gon"),
@@ -54,4 +92,8 @@ captureScreen("settings-credits", { url: "/settings/credits" });
 captureScreen("settings-license", {
   url: "/settings/credits",
   prepareScreen: (page) => page.getByRole("button", { name: "MIT" }).first().click(),
+});
+captureScreen("settings-license-link", {
+  url: "/settings/credits",
+  prepareScreen: (page) => page.getByRole("button", { name: "CC BY" }).click(),
 });

@@ -17,9 +17,10 @@ async function readStoredName(profileId) {
 describe("at the profile limit", () => {
   beforeEach(() => seedNamedProfiles("An", "Bình"));
 
-  test("a deep link to the new profile editor opens Premium", async () => {
-    await renderApp("/profile-editor");
+  test("a deep link to the new profile editor opens Premium, which gives the reason", async () => {
+    await renderApp("/profile-editor", ENGLISH);
     expect(screen).toHavePathname("/premium");
+    expect(screen.getByText("You have used your 2 free profiles.")).toBeOnTheScreen();
   });
 
   test("the same deep link opens the editor with Premium", async () => {

@@ -22,7 +22,7 @@ describe("the profile list", () => {
     await renderApp("/profiles");
 
     expect(screen.getByText("Nguyễn Thị Hồng")).toBeOnTheScreen();
-    expect(screen.getByText("8/9/1952 · Nữ · Nhâm Thìn")).toBeOnTheScreen();
+    expect(screen.getByText("8/9/1952 · Nữ Tuổi Nhâm Thìn")).toBeOnTheScreen();
   });
 
   test("names the previous lunar year for a birth before Tết", async () => {
@@ -30,7 +30,7 @@ describe("the profile list", () => {
 
     await renderApp("/profiles");
 
-    expect(screen.getByText("15/1/1990 · Nam · Kỷ Tỵ")).toBeOnTheScreen();
+    expect(screen.getByText("15/1/1990 · Nam Tuổi Kỷ Tỵ")).toBeOnTheScreen();
   });
 
   test("shows a name with interpolation syntax, markup and an emoji unchanged", async () => {
@@ -177,7 +177,7 @@ describe("Settings", () => {
   });
 
   test("links the licence of the city data", async () => {
-    await pressButton("Nguồn dữ liệu và giấy phép");
+    await pressButton("Nguồn và giấy phép");
     await pressButton("Giấy phép CC BY 4.0");
 
     await pressButton("Đọc toàn văn giấy phép");

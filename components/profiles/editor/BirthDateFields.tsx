@@ -1,22 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Field } from "@/components/ui/Field";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { TextField } from "@/components/ui/TextField";
 import { MAX_YEAR, MIN_YEAR } from "@/lib/calendar/solarDate";
 import { type BirthDateEntry, CALENDARS, isRepeatedMonth, switchEntryCalendar } from "@/lib/profiles/birthDateEntry";
 import { getDraftZoneId } from "@/lib/profiles/profileDraft";
 
+import { DateInputs } from "./DateInputs";
 import type { DraftFieldsProps } from "./draftFieldsProps";
-
-const COLUMNS = [
-  { unit: "day", flex: 1 },
-  { unit: "month", flex: 1 },
-  { unit: "year", flex: 1.4 },
-] as const;
 
 /** The date is typed, not picked: a family's lunar date may exist only in the calendar that was in use then. */
 export function BirthDateFields({ draft, errors, onChange }: DraftFieldsProps): ReactNode {
@@ -36,19 +29,7 @@ export function BirthDateFields({ draft, errors, onChange }: DraftFieldsProps): 
           value={dateEntry.calendar}
           onChange={(calendar) => changeEntry(switchEntryCalendar(dateEntry, calendar, zoneId))}
         />
-        <View className="flex-row gap-2 pt-1">
-          {COLUMNS.map(({ unit, flex }) => (
-            <View key={unit} style={{ flex }}>
-              <TextField
-                label={t(`common:units.${unit}`)}
-                inputMode="numeric"
-                returnKeyType="done"
-                value={dateEntry[unit]}
-                onChangeText={(text) => changeEntry({ [unit]: text })}
-              />
-            </View>
-          ))}
-        </View>
+        <DateInputs value={dateEntry} hasError={error !== undefined} onChange={changeEntry} />
       </Field>
       {isRepeatedMonth(dateEntry, zoneId) && (
         <SwitchRow

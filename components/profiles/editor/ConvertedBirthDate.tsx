@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { RadioRow } from "@/components/profiles/RadioRow";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import type { BirthDateResolution } from "@/lib/profiles/birthDateEntry";
@@ -20,14 +20,14 @@ export function ConvertedBirthDate(props: DraftFieldsProps & { resolution: Birth
   const { date, solarDateOptions } = resolution;
   const { t } = useTranslation("profiles");
   const { formatLunarDate, formatWeekdayDate } = useFormatters();
-  const currentDate = useCurrentTime().date;
+  const currentDate = useCurrentDate();
 
   if (date === null) return null;
   const lunarDateText = formatLunarDate(convertSolarToLunar(date));
   const historicalLunarDate = findHistoricalLunarDate(date, getDraftZoneId(draft));
   return (
     <>
-      <Text aria-live="polite" variant="bodyStrong" color="lunar">
+      <Text variant="bodyStrong" color="lunar">
         {draft.dateEntry.calendar === "solar"
           ? t("birthDate.lunarDate", { date: lunarDateText })
           : t("birthDate.solarDate", { date: formatWeekdayDate(date) })}

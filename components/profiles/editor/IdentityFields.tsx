@@ -34,6 +34,7 @@ export function IdentityFields({ draft, errors, onChange }: DraftFieldsProps): R
         label={t("gender.label")}
         options={genderOptions}
         value={draft.gender ?? NO_GENDER}
+        emptyValue={NO_GENDER}
         error={errors.gender ? t("gender.required") : undefined}
         onChange={(gender) => onChange({ gender: gender === NO_GENDER ? null : gender })}
       />
