@@ -4,6 +4,9 @@ const { COLORS } = require("./constants/colors");
 const { FONT_FAMILIES } = require("./constants/fonts");
 const { RADII } = require("./constants/layout");
 
+// NativeWind passes `scale()` to the native view as a malformed `transform` prop, but the two axes as a style.
+const PRESSED_STYLE = { opacity: "0.75", transform: "scaleX(0.985) scaleY(0.985)" };
+
 module.exports = {
   content: ["./app/**/*.tsx", "./components/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
@@ -17,5 +20,5 @@ module.exports = {
       borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
     },
   },
-  plugins: [plugin(({ addUtilities }) => addUtilities({ ".pressed": { opacity: "0.75", transform: "scale(0.985)" } }))],
+  plugins: [plugin(({ addUtilities }) => addUtilities({ ".pressed": PRESSED_STYLE }))],
 };
