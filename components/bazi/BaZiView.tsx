@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdjustedTimeChip } from "@/components/charts/AdjustedTimeChip";
 import { ChartBasis } from "@/components/charts/ChartBasis";
 import { MissingTimeNotice } from "@/components/charts/MissingTimeNotice";
 import { useInstantText } from "@/components/charts/useInstantText";
@@ -36,6 +37,7 @@ export function BaZiView({ profile }: { profile: Profile }): ReactNode {
     <>
       {pillars.hour === null && <MissingTimeNotice profileId={profile.id} message={t("missingTime")} />}
       {termSplit && termSide && <TermSideSelector termSplit={termSplit} value={termSide} onChange={setTermSide} />}
+      <AdjustedTimeChip clock={clock} recordedTime={profile.birthTime} />
       <PillarRow pillars={pillars} />
       <YearBoundaryNotice chart={chart} />
       <DayMasterSection pillars={pillars} strength={strength} />

@@ -12,7 +12,7 @@ import { getTenGod } from "@/lib/bazi/tenGods";
 import { getBranchElement, getStemElement } from "@/lib/calendar/elements";
 import { STEM_IDS } from "@/lib/calendar/stemBranch";
 
-import { StemBranchStack } from "./StemBranchStack";
+import { MAX_TEXT_SCALE, StemBranchStack } from "./StemBranchStack";
 
 interface PillarCardProps {
   pillar: Pillar;
@@ -31,7 +31,7 @@ export function PillarCard({ pillar: { id, stem, branch }, dayMaster, onPress }:
   const borderClass = isDayPillar ? "border-action" : "border-hairline";
   return (
     <Touchable onPress={onPress} className={`flex-1 items-center rounded-compact border bg-card py-2 ${borderClass}`}>
-      <Text variant="label" color="secondary">
+      <Text variant="label" color="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {t(`common:units.${id}`)}
       </Text>
       <View className="min-h-10 justify-center">

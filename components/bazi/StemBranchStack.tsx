@@ -7,7 +7,7 @@ import { getBranchElement, getStemElement } from "@/lib/calendar/elements";
 import { BRANCH_IDS, STEM_IDS, type StemBranch } from "@/lib/calendar/stemBranch";
 
 /** A pillar's column has a fixed width, and a name must not break inside it. */
-const MAX_TEXT_SCALE = 1.2;
+export const MAX_TEXT_SCALE = 1.2;
 
 /** A stem above its branch, each in the colour of its element. */
 export function StemBranchStack({ stem, branch, variant }: StemBranch & Pick<TextProps, "variant">): ReactNode {

@@ -89,6 +89,9 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
           <WheelAspects {...lineProps} aspects={selectedAspects} emphasis="highlighted" />
           <WheelMarkers layout={layout} selectedKey={selectedKey} aspectedKeys={aspectedKeys} />
         </Diagram>
+        <Text variant="label" color="tertiary" className="text-center">
+          {t("wheel.hint")}
+        </Text>
         {biwheel && (
           <View className="flex-row gap-3">
             <RingCaption ring="inner" name={biwheel.ringNames.inner} />
@@ -96,7 +99,7 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
           </View>
         )}
       </SelectableChart>
-      {selectedMarker ? (
+      {selectedMarker && (
         <SelectedPlanet
           planet={selectedMarker.planet}
           ringName={biwheel?.ringNames[selectedMarker.ring]}
@@ -105,10 +108,6 @@ export function ChartWheel<ChartAspect extends Aspect>(props: ChartWheelProps<Ch
           describeAspect={describeAspect}
           onClose={() => setSelectedKey(null)}
         />
-      ) : (
-        <Text variant="label" color="tertiary" className="text-center">
-          {t("wheel.hint")}
-        </Text>
       )}
     </>
   );

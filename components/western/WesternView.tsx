@@ -23,7 +23,7 @@ const MODE_VIEWS: Record<Mode, ComponentType<{ profile: Profile }>> = {
   synastry: SynastryView,
 };
 
-/** Unlike a `Chip`, it takes its padding from the free width, so all four fit on one line of a narrow screen. */
+/** Has less padding than a `Chip` and grows into the free width, so all four fit on one line of a narrow screen. */
 function ModeButton({ mode, isSelected }: { mode: Mode; isSelected: boolean }): ReactNode {
   const { t } = useTranslation("western");
   const color = isSelected ? "charts" : "neutral";

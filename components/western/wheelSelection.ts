@@ -3,7 +3,7 @@ import type { Aspect } from "@/lib/western/aspects";
 
 import type { RingId, WheelMarker } from "./wheelLayout";
 
-/** Identifies a marker across layouts, so a selection outlasts a change of date. */
+/** Identifies a marker across layouts, so the selection persists when the date changes. */
 export type MarkerKey = `${RingId}:${PlanetId}`;
 
 export function getMarkerKey({ ring, planet }: WheelMarker): MarkerKey {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AdjustedTimeChip } from "@/components/charts/AdjustedTimeChip";
 import { MissingTimeNotice } from "@/components/charts/MissingTimeNotice";
 import { Disclaimer } from "@/components/ui/Disclaimer";
 import { Icon } from "@/components/ui/Icon";
@@ -48,6 +49,7 @@ function EnabledChart({ profile }: { profile: Profile }): ReactNode {
   const chart = useChart("ziwei", profile, computeZiWeiChart);
   return (
     <>
+      <AdjustedTimeChip clock={chart.clock} recordedTime={profile.birthTime} />
       <PalaceExplorer name={profile.name} chart={chart} />
       <ChartOverview chart={chart} />
       <ZiWeiBasis chart={chart} birthData={profile} />

@@ -17,6 +17,11 @@ captureScreen("ziwei-full", {
   records: createRecords({ ...SAN_JOSE, name: "Nguyễn Hoàng Bảo Ngọc", birthDate: "1982-06-10", birthTime: "00:30" }),
   prepareScreen: (page, t) => page.getByRole("radio", { name: t("ziwei:densities.full") }).click(),
 });
+captureScreen("ziwei-empty-palace", {
+  url: "/charts",
+  records: createRecords({ birthDate: "1978-12-20", birthTime: "14:53" }),
+  prepareScreen: (page, t) => page.getByRole("radio", { name: t("ziwei:palaces.spouse") }).click(),
+});
 captureScreen("ziwei-unknown-time", { url: "/charts", records: unknownTimeRecords });
 
 captureScreen("bazi-chart", { url: "/charts?type=bazi", records: createRecords() });

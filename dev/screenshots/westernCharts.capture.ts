@@ -67,6 +67,11 @@ captureScreen("western-synastry-selected-planet", {
   records,
   prepareScreen: (page) => clickWheelMarker(page, "outer:moon"),
 });
+captureScreen("western-synastry-aspect-sheet", {
+  url: SYNASTRY_URL,
+  records: stelliumRecords,
+  prepareScreen: (page, t) => page.getByRole("img", { name: t("western:synastry.tableLabel") }).click(),
+});
 captureScreen("western-synastry-stellium", { url: SYNASTRY_URL, records: stelliumRecords });
 captureScreen("western-synastry-unknown-time", { url: SYNASTRY_URL, records: unknownTimeRecords });
 captureScreen("western-synastry-one-profile", { url: SYNASTRY_URL, records: createRecords({}) });

@@ -266,6 +266,12 @@ describe("the BaZi chart", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test("states above the pillars that the birth time was adjusted", async () => {
+    await renderChart("bazi", { ...SAIGON, birthDate: "1970-06-15", birthTime: "09:30" });
+
+    expect(screen.getByText("Giờ sinh 09:30 được quy về 08:30")).toBeOnTheScreen();
+  });
+
   test("omits the hour pillar when the birth time is unknown", async () => {
     const { t } = await renderChart("bazi", { birthTime: null });
 
