@@ -49,6 +49,14 @@ describe("searchCities", () => {
     expect(searchCities(query).map((city) => city.regionId)).toEqual([regionId]);
   });
 
+  test.each([
+    ["Đống Đa, Hà Nội", "Hanoi"],
+    ["Quận 1, Sài Gòn", "Ho Chi Minh City"],
+    ["xã Ân Hòa, huyện Kim Sơn, tỉnh Ninh Bình", "Ninh Binh"],
+  ])("searches the address %p by its last part", (query, expectedName) => {
+    expect(searchEnglishNames(query)[0]).toBe(expectedName);
+  });
+
   test.each(["province_before_2025", "province"])("finds every Vietnamese city by its %s", (column) => {
     const missedRows = readCsvRecords("data/sources/vietnam-cities.csv").filter(
       (row) => !searchCities(row[column]).some((city) => city.id === row.id),

@@ -49,14 +49,9 @@ function searchQualifiedName(cities: City[], words: string[]): City[] {
   return [];
 }
 
-/**
- * Searches names, aliases, regions and countries in all three languages, best match first. Case, diacritics, spaces
- * and punctuation are ignored. A blank query returns every city.
- */
-export function searchCities(query: string): City[] {
-  const { cities } = loadCityTable();
+function searchName(cities: City[], query: string): City[] {
   const words = splitSearchWords(query);
-  if (words.length === 0) return query.trim() === "" ? cities : [];
+  if (words.length === 0) return [];
 
   // The whole query goes first, because a name can start with a title: Tịnh Biên folds to "tinh bien".
   const matches = rankCities(cities, words.join(""));
@@ -65,4 +60,18 @@ export function searchCities(query: string): City[] {
   const untitledWords = words.join(" ").replace(ADMINISTRATIVE_TITLES, "").split(" ");
   const untitledMatches = rankCities(cities, untitledWords.join(""));
   return untitledMatches.length > 0 ? untitledMatches : searchQualifiedName(cities, untitledWords);
+}
+
+/**
+ * Searches names, aliases, regions and countries in all three languages, best match first. Case, diacritics, spaces
+ * and punctuation are ignored. A blank query returns every city. An address without a match, such as "Đống Đa, Hà Nội",
+ * is searched by its last part.
+ */
+export function searchCities(query: string): City[] {
+  const { cities } = loadCityTable();
+  if (query.trim() === "") return cities;
+
+  const matches = searchName(cities, query);
+  const lastCommaIndex = query.lastIndexOf(",");
+  return matches.length > 0 || lastCommaIndex === -1 ? matches : searchName(cities, query.slice(lastCommaIndex + 1));
 }
