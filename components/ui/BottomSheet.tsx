@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -37,6 +38,7 @@ interface BottomSheetProps extends PropsWithChildren {
  */
 export function BottomSheet({ title, subtitle, onClose, fullHeight, children }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + MIN_TOP_GAP;
   const paddingBottom = useBottomInset();
   const windowHeight = useWindowDimensions().height;
@@ -49,6 +51,9 @@ export function BottomSheet({ title, subtitle, onClose, fullHeight, children }: 
     Keyboard.dismiss();
     progress.set(withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
+
+  // A modal would cover the screen that a link or a reminder opens.
+  useEffect(() => navigation.addListener("blur", () => onClose()), [navigation, onClose]);
 
   function dismissSheet(): void {
     progress.set(

@@ -13,6 +13,9 @@ import { OptionPicker } from "./OptionPicker";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
 
+// The router's test library would replace Reanimated with a mock whose animations cannot be cancelled.
+jest.mock("expo-router", () => ({ useNavigation: () => ({ addListener: jest.fn() }) }));
+
 function Providers({ children }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>

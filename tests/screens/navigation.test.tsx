@@ -5,7 +5,7 @@ import { PreviewPager } from "@/dev/preview/PreviewPager";
 import { buildProfile } from "@/tests/support/profiles";
 import { advanceTime, renderApp, seedRecord } from "@/tests/support/renderApp";
 import { listRouteUrls } from "@/tests/support/routeUrls";
-import { pressButton } from "@/tests/support/userActions";
+import { pressButton, pressElement } from "@/tests/support/userActions";
 
 const PARAMETER_NAMES = ["id", "date", "type", "mode"];
 const CRASH_TITLE = "Đã có lỗi xảy ra";
@@ -29,6 +29,19 @@ test.each([
     expect({ url, hasCrashed: screen.queryByText(CRASH_TITLE) !== null }).toEqual({ url, hasCrashed: false });
     if (router.canDismiss()) act(() => router.dismissAll());
   }
+});
+
+test.each([
+  ["a screen's sheet", "Tháng 1, 2027"],
+  ["the explanation sheet", "Sinh Khí"],
+])("%s closes when a link opens another screen", async (_, buttonText) => {
+  await renderApp("/");
+  await pressElement(screen.getByText(buttonText));
+  const closeButton = screen.getByLabelText("Đóng");
+
+  await openUrl("/settings");
+
+  expect(closeButton).not.toBeOnTheScreen();
 });
 
 describe("the back button", () => {
