@@ -9,15 +9,18 @@ import type { WidgetPublisher } from "@/services/widgetPublisher";
  */
 export function registerWidget(clock: Clock): WidgetPublisher {
   if (Platform.OS === "android") {
-    const androidWidget: typeof import("./android/androidWidget") = require("./android/androidWidget");
-    androidWidget.registerWidgetTask(clock);
-    return { publishTimeline: (timeline) => androidWidget.publishTimeline(timeline, clock) };
+    const {
+      publishTimeline,
+      registerWidgetTask,
+    }: typeof import("./android/androidWidget") = require("./android/androidWidget");
+    registerWidgetTask(clock);
+    return { publishTimeline: (timeline) => publishTimeline(timeline, clock) };
   } else {
     return {
       publishTimeline: async (timeline) => {
         // Loaded on first use, so that @expo/ui is not evaluated at startup.
-        const iosWidget: typeof import("./ios/iosWidget") = require("./ios/iosWidget");
-        iosWidget.publishTimeline(timeline);
+        const { publishTimeline }: typeof import("./ios/iosWidget") = require("./ios/iosWidget");
+        publishTimeline(timeline);
       },
     };
   }

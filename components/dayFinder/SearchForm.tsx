@@ -38,8 +38,6 @@ const PROFILE_FIELDS = [
 export function SearchForm({ search: { criteria, updateCriteria, rangeError } }: { search: DaySearch }): ReactNode {
   const { t } = useTranslation(["dayFinder", "almanac"]);
   const isNarrow = useNarrowLayout();
-  const rowClasses = isNarrow ? "gap-3" : "flex-row gap-2";
-  const fieldClasses = isNarrow ? "w-full" : "flex-1";
   const isWedding = criteria.activity === "wedding";
   const error = rangeError && RANGE_ERRORS[rangeError];
   const activityOptions = ACTIVITIES.map((activity) => ({
@@ -55,9 +53,9 @@ export function SearchForm({ search: { criteria, updateCriteria, rangeError } }:
         value={criteria.activity}
         onChange={(activity) => updateCriteria({ activity })}
       />
-      <View className={rowClasses}>
+      <View className={isNarrow ? "gap-3" : "flex-row gap-2"}>
         {(["startDate", "endDate"] as const).map((field) => (
-          <View key={field} className={fieldClasses}>
+          <View key={field} className={isNarrow ? "w-full" : "flex-1"}>
             <DateField
               label={t(field)}
               value={criteria[field]}
@@ -67,24 +65,19 @@ export function SearchForm({ search: { criteria, updateCriteria, rangeError } }:
           </View>
         ))}
       </View>
-      <View className="gap-1">
-        <View className={rowClasses}>
-          {PROFILE_FIELDS.map(({ field, otherField, labelKey, weddingLabelKey }) => (
-            <View key={field} className={fieldClasses}>
-              <ProfileField
-                label={t(isWedding ? weddingLabelKey : labelKey)}
-                profileId={criteria[field]}
-                excludedId={criteria[otherField] ?? undefined}
-                onSelect={(profileId) => updateCriteria({ [field]: profileId })}
-                onSelectNone={() => updateCriteria({ [field]: null })}
-              />
-            </View>
-          ))}
-        </View>
-        <Text variant="label" color="tertiary">
-          {t(isWedding ? "coupleHint" : "peopleHint")}
-        </Text>
-      </View>
+      {PROFILE_FIELDS.map(({ field, otherField, labelKey, weddingLabelKey }) => (
+        <ProfileField
+          key={field}
+          label={t(isWedding ? weddingLabelKey : labelKey)}
+          profileId={criteria[field]}
+          excludedId={criteria[otherField] ?? undefined}
+          onSelect={(profileId) => updateCriteria({ [field]: profileId })}
+          onSelectNone={() => updateCriteria({ [field]: null })}
+        />
+      ))}
+      <Text variant="label" color="tertiary">
+        {t(isWedding ? "coupleHint" : "peopleHint")}
+      </Text>
       <SwitchRow
         title={t("weekendsOnly")}
         value={criteria.weekendsOnly}

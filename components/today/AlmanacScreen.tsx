@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { DateSheet } from "@/components/ui/DateField";
 import { ScreenFrame } from "@/components/ui/Screen";
@@ -39,7 +40,7 @@ export function AlmanacScreen({ renderActions }: { renderActions?: (date: string
       actions={
         <>
           {date !== currentDate && <ReturnToTodayButton onPress={() => selectDate(currentDate)} />}
-          {renderActions?.(date)}
+          {renderActions ? renderActions(date) : <View className="w-2" />}
         </>
       }
     >

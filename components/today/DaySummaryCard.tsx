@@ -60,12 +60,14 @@ function LunarDateColumn({ almanac, children }: PropsWithChildren<{ almanac: Day
   const { lunarMonth, lunarDay, leap } = almanac;
   const isNarrow = useNarrowLayout();
   const isDateInWords = useLanguage() === "zh" || leap;
+  const regularVariant = isDateInWords ? "figure" : "figureLarge";
+  const narrowVariant = leap ? "bodyStrong" : "figure";
   return (
     <View className="flex-1 items-start pt-2">
       <Text variant="label" color="tertiary">
         {t("calendars.lunar")}
       </Text>
-      <Text variant={isNarrow || isDateInWords ? "figure" : "figureLarge"} color="lunar">
+      <Text variant={isNarrow ? narrowVariant : regularVariant} color="lunar">
         {formatLunarDayMonth({ month: lunarMonth, day: lunarDay, leap })}
       </Text>
       {children}

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
@@ -12,9 +11,5 @@ export function ReturnToTodayButton({ onPress }: { onPress: () => void }): React
   const isNarrow = useNarrowLayout();
   const label = t("header.returnToToday");
   if (isNarrow) return <IconButton icon="arrow-undo-outline" color="action" label={label} onPress={onPress} />;
-  return (
-    <View className="pr-2">
-      <Chip color="action" label={label} onPress={onPress} />
-    </View>
-  );
+  return <Chip color="action" label={label} onPress={onPress} />;
 }

@@ -12,7 +12,7 @@ export interface AlmanacHour {
   readonly auspicious: boolean;
 }
 
-export interface CurrentHour extends AlmanacHour {
+interface CurrentHour extends AlmanacHour {
   /** The day that the period belongs to. */
   readonly date: string;
   readonly stem: number;

@@ -31,7 +31,7 @@ export interface LunarDate {
 
 type LunarMonthKey = Omit<LunarDate, "day">;
 
-export type LunarDateError = DateError | "nonexistentLeapMonth" | "nonexistentDay";
+type LunarDateError = DateError | "nonexistentLeapMonth" | "nonexistentDay";
 
 export const MAX_LUNAR_DAY = 30;
 /** January 1900 belongs to the lunar year 1899. */

@@ -47,6 +47,12 @@ describe("the day finder", () => {
     expect(screen.getByLabelText("Từ ngày: 31/12/2100")).toBeOnTheScreen();
   });
 
+  test("explains a reversed range", async () => {
+    await renderApp("/day-finder");
+    await enterDate("Đến ngày", "2027-01-06");
+    expect(screen.getByText("Ngày kết thúc không được trước ngày bắt đầu.")).toBeOnTheScreen();
+  });
+
   test("excludes a clash with the lunar birth year of a person born before Tết", async () => {
     await seedProfile("1990-01-20");
     await searchThreeDays();
@@ -72,12 +78,14 @@ describe("the day finder", () => {
     await seedProfile("2000-06-15");
     await renderApp("/day-finder");
     await chooseProfile("Cô dâu");
-    const rowTexts = screen.getAllByText(/^(Năm |Tuổi mụ|Không phạm|Kim Lâu Thân)/).map((text) => text.props.children);
+    const rowTexts = screen
+      .getAllByText(/^(\S+ \S+ \d{4}$|Tuổi mụ|Không phạm|Kim Lâu Thân)/)
+      .map((text) => text.props.children);
     expect(rowTexts).toEqual([
-      "Năm Bính Ngọ 2026",
+      "Bính Ngọ 2026",
       "Tuổi mụ 27",
       "Không phạm",
-      "Năm Đinh Mùi 2027",
+      "Đinh Mùi 2027",
       "Tuổi mụ 28",
       "Kim Lâu Thân",
     ]);
