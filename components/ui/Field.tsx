@@ -46,9 +46,16 @@ interface FieldValueProps {
 /** The box that shows the value of a field that is not typed. */
 export function FieldValue({ text, placeholder, icon = "chevron-down", error }: FieldValueProps): ReactNode {
   const borderClass = error === undefined ? "border-outline" : "border-bad";
+  // At a large system text size, a date or a year shrinks instead of wrapping between two digits.
+  const isNumeric = /^[\d/:]+$/.test(text ?? "");
   return (
     <View className={`min-h-12 flex-row items-center gap-2 rounded-control border bg-sheet px-3 py-2 ${borderClass}`}>
-      <Text color={text === null ? "tertiary" : "primary"} className="flex-1">
+      <Text
+        color={text === null ? "tertiary" : "primary"}
+        numberOfLines={isNumeric ? 1 : undefined}
+        adjustsFontSizeToFit={isNumeric}
+        className="flex-1"
+      >
         {text ?? placeholder}
       </Text>
       <Icon name={icon} size={16} color="tertiary" />
