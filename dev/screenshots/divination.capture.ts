@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { SAVED_CAST as cast, SAVED_SPREAD as spread } from "@/tests/support/readings";
 
@@ -36,7 +36,15 @@ captureScreen("tarot-question-too-long", {
   url: "/tarot",
   prepareScreen: (page, t) => page.getByLabel(t("history:question.label")).fill(cast.question.repeat(6)),
 });
-captureScreen("tarot-dealt", { url: "/tarot", prepareScreen: (page, t) => clickButton(page, t("tarot:shuffle")) });
+captureScreen("tarot-dealt", {
+  url: "/tarot",
+  prepareScreen: async (page, t) => {
+    await clickButton(page, t("tarot:shuffle"));
+    const lastCardContainer = page.getByLabel(/^10\./).locator("..");
+    await expect(lastCardContainer).toBeVisible();
+    await expect(lastCardContainer).toHaveCSS("opacity", "1");
+  },
+});
 captureScreen("tarot-revealed", {
   url: "/tarot",
   prepareScreen: async (page, t) => {
