@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
 import { useServices } from "@/providers/ServicesContext";
 import { readLocalTime } from "@/services/clock";
+import { buildWidgetTimeline } from "@/services/widgetTimeline";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 /** Keeps the work out of the frames that follow a launch, a return to the foreground or a language change. */
@@ -19,8 +19,8 @@ export function useWidgetSync(isAppReady: boolean): void {
     if (!isAppReady) return;
 
     function publishTimeline(): void {
-      widgetPublisher
-        .publishTimeline(buildWidgetTimeline(readLocalTime(clock).date, createI18n(language)))
+      buildWidgetTimeline(readLocalTime(clock).date, createI18n(language))
+        .then(widgetPublisher.publishTimeline)
         .catch((error) => console.warn("publishTimeline failed; the next return to the foreground retries it", error));
     }
 

@@ -2,7 +2,7 @@
 import { type Font, openSync } from "fontkit";
 import sharp from "sharp";
 
-import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
+import { buildWidgetRows } from "@/lib/widget/widgetRows";
 import { createI18n } from "@/locales/i18n";
 import { createWidgetProps } from "@/widgets/widgetProps";
 
@@ -44,8 +44,7 @@ function drawTextLine({ text, color, font, fontSize, baseline }: TextLine): stri
   return `<path fill="${color}" transform="${transform}" d="${pathData}"/>`;
 }
 
-const { rows } = buildWidgetTimeline(PREVIEW_DATE, createI18n("vi"));
-const [row] = rows.filter(({ date }) => date === PREVIEW_DATE);
+const [row] = buildWidgetRows([PREVIEW_DATE], createI18n("vi"));
 const { colors } = createWidgetProps({ row });
 
 const textLines: TextLine[] = [

@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from "@/lib/widget/widgetTimeline";
+import type { WidgetTimeline } from "./widgetTimeline";
 
 export interface WidgetPublisher {
   /** Replaces the timeline in the storage that the home screen widget reads, and redraws the widget. */

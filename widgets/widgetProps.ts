@@ -1,5 +1,5 @@
 import { BACKGROUND_COLORS, COLORS } from "@/constants/colors";
-import type { WidgetRow } from "@/lib/widget/widgetTimeline";
+import type { WidgetRow } from "@/lib/widget/widgetRows";
 
 /** Also the name of the Swift and Kotlin types that `plugins/` adds. */
 export const WIDGET_NAME = "LunarDateWidget";

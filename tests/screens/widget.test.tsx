@@ -6,7 +6,8 @@ import { createPagerDriver } from "@/tests/support/pagerActions";
 import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
 import { pressButton, typeText } from "@/tests/support/userActions";
 
-const PUBLISH_DELAY_MS = 500;
+/** Covers the initial delay and the batches. */
+const PUBLISH_DELAY_MS = 600;
 
 describe("publishing", () => {
   const publishTimeline = jest.fn(async () => {});

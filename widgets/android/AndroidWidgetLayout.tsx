@@ -3,7 +3,7 @@
 import type { JSX } from "react";
 import { FlexWidget, TextWidget, type TextWidgetStyle, type WidgetInfo } from "react-native-android-widget";
 
-import type { WidgetRow } from "@/lib/widget/widgetTimeline";
+import type { WidgetRow } from "@/lib/widget/widgetRows";
 import type { WidgetProps } from "@/widgets/widgetProps";
 
 /** The side, in dp, of the square for which the sizes below are given. They scale with the widget's shorter side. */

@@ -2,8 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppRegistry, NativeModules, Platform } from "react-native";
 
 import { COLORS } from "@/constants/colors";
-import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
+import { buildWidgetTimeline } from "@/services/widgetTimeline";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createFixedClock, MIDNIGHT_CASES } from "@/tests/support/widgetClock";
 import { resetStores } from "@/tests/support/zustandMock";
@@ -26,15 +26,14 @@ function setClock(instant, zoneId) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setClock("2027-01-08T10:00+07:00");
   publisher = registerWidget(clock);
 });
 
 async function publishTimeline(currentDate, language = "vi") {
-  await publisher.publishTimeline(buildWidgetTimeline(currentDate, createI18n(language)));
+  await publisher.publishTimeline(await buildWidgetTimeline(currentDate, createI18n(language)));
   // The library does not await its redraws.
-  await jest.advanceTimersByTimeAsync(0);
+  await new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function getDrawnTree() {

@@ -1,8 +1,10 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 
-import { buildWidgetTimeline, type WidgetTimeline } from "@/lib/widget/widgetTimeline";
+import { findDateError } from "@/lib/calendar/solarDate";
+import { buildWidgetRows } from "@/lib/widget/widgetRows";
 import { createI18n } from "@/locales/i18n";
 import { type Clock, readLocalTime } from "@/services/clock";
+import type { WidgetTimeline } from "@/services/widgetTimeline";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createWidgetProps, WIDGET_NAME, type WidgetProps } from "@/widgets/widgetProps";
 
@@ -15,8 +17,10 @@ async function loadWidgetProps(date: string): Promise<WidgetProps> {
   if (storedRow) return createWidgetProps({ row: storedRow });
 
   await useSettingsStore.getState().load();
-  const { rows, fallbackMessage } = buildWidgetTimeline(date, createI18n(useSettingsStore.getState().value.lang));
-  return createWidgetProps({ row: rows.find((row) => row.date === date), fallbackMessage });
+  const i18n = createI18n(useSettingsStore.getState().value.lang);
+  if (findDateError(date) !== null) return createWidgetProps({ fallbackMessage: i18n.t("widget:outdated") });
+  const [row] = buildWidgetRows([date], i18n);
+  return createWidgetProps({ row });
 }
 
 /** Registers the headless task that LunarDateWidget.kt starts for each update. */

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { RATINGS } from "@/lib/almanac/rating";
-import type { WidgetRow } from "@/lib/widget/widgetTimeline";
+import type { WidgetRow } from "@/lib/widget/widgetRows";
 import { readRecords, type RecordFormat, writeRecord } from "@/stores/storage/records";
 
 const rowSchema = z.object({

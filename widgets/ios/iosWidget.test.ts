@@ -1,9 +1,9 @@
 import { DateTime } from "luxon";
 
 import { COLORS } from "@/constants/colors";
-import { buildWidgetTimeline } from "@/lib/widget/widgetTimeline";
 import { createI18n } from "@/locales/i18n";
 import { readLocalTime } from "@/services/clock";
+import { buildWidgetTimeline } from "@/services/widgetTimeline";
 import { createLayoutRenderer } from "@/tests/support/iosWidgetRuntime";
 import { createFixedClock, MIDNIGHT_CASES } from "@/tests/support/widgetClock";
 import { registerWidget } from "@/widgets/registerWidget";
@@ -28,7 +28,7 @@ let storedProps;
 let renderLayout;
 
 async function publishTimeline(currentDate) {
-  await registerWidget().publishTimeline(buildWidgetTimeline(currentDate, createI18n("vi")));
+  await registerWidget().publishTimeline(await buildWidgetTimeline(currentDate, createI18n("vi")));
   storedProps = mockUpdateTimeline.mock.lastCall[0].map((entry) => entry.props);
 }
 

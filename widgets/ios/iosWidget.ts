@@ -1,6 +1,6 @@
 import { createWidget } from "expo-widgets";
 
-import type { WidgetTimeline } from "@/lib/widget/widgetTimeline";
+import type { WidgetTimeline } from "@/services/widgetTimeline";
 import { createWidgetProps, WIDGET_NAME } from "@/widgets/widgetProps";
 
 import { IosWidgetLayout } from "./IosWidgetLayout";

@@ -3,18 +3,10 @@ import { createFormatters } from "@/lib/text/formatters";
 import { LANGUAGES } from "@/lib/text/languages";
 import { createI18n } from "@/locales/i18n";
 
-import { buildWidgetTimeline } from "./widgetTimeline";
+import { buildWidgetRows, listWidgetDates } from "./widgetRows";
 
-function buildRows(currentDate, language = "vi") {
-  return buildWidgetTimeline(currentDate, createI18n(language)).rows;
-}
-
-function buildCurrentRow(currentDate, language) {
-  return buildRows(currentDate, language).find((row) => row.date === currentDate);
-}
-
-function listDates(currentDate) {
-  return buildRows(currentDate).map((row) => row.date);
+function buildRow(date, language) {
+  return buildWidgetRows([date], createI18n(language))[0];
 }
 
 describe("a row", () => {
@@ -23,7 +15,7 @@ describe("a row", () => {
     ["en", "Friday, 8 Jan 2027", "Lunar", "1/12", "Đinh Hợi day", "80/100 · Good"],
     ["zh", "2027年1月8日 星期五", "农历", "腊月初一", "丁亥日", "80/100 · 吉日"],
   ])("has only the day's almanac, in %s", (language, solarText, lunarLabel, lunarText, stemBranchText, scoreText) => {
-    expect(buildCurrentRow("2027-01-08", language)).toEqual({
+    expect(buildRow("2027-01-08", language)).toEqual({
       date: "2027-01-08",
       rating: "good",
       solarText,
@@ -39,14 +31,14 @@ describe("a row", () => {
     ["en", "15/5 leap"],
     ["zh", "闰五月十五"],
   ])("marks a leap month in %s", (language, expectedText) => {
-    expect(buildCurrentRow("2028-07-07", language).lunarText).toBe(expectedText);
+    expect(buildRow("2028-07-07", language).lunarText).toBe(expectedText);
   });
 
   test.each(LANGUAGES)("has the text that i18next itself interpolates, for a year in %s", (language) => {
     const { t } = createI18n(language);
     const { formatWeekdayDate, formatLunarDayMonth, formatStemBranch } = createFormatters(t);
 
-    for (const row of buildRows("2028-01-01", language)) {
+    for (const row of buildWidgetRows(listWidgetDates("2028-01-01"), createI18n(language))) {
       const { lunarMonth, lunarDay, leap, stemBranch, rating, score } = computeDayAlmanac(row.date);
       expect(row).toMatchObject({
         solarText: formatWeekdayDate(row.date),
@@ -60,11 +52,11 @@ describe("a row", () => {
 
 describe("the dates", () => {
   test("are 366 distinct days", () => {
-    expect(new Set(listDates("2027-01-07")).size).toBe(366);
+    expect(new Set(listWidgetDates("2027-01-07")).size).toBe(366);
   });
 
   test("start two days before currentDate", () => {
-    expect(listDates("2027-01-07")[0]).toBe("2027-01-05");
+    expect(listWidgetDates("2027-01-07")[0]).toBe("2027-01-05");
   });
 
   test.each([
@@ -72,18 +64,18 @@ describe("the dates", () => {
     ["the end of DST in the United States", "2027-11-06,2027-11-07,2027-11-08"],
     ["a leap day", "2028-02-28,2028-02-29,2028-03-01"],
   ])("are consecutive across %s", (_, expectedDates) => {
-    expect(listDates("2027-03-10").join()).toContain(expectedDates);
+    expect(listWidgetDates("2027-03-10").join()).toContain(expectedDates);
   });
 
   test("stop at the end of 2100", () => {
-    expect(listDates("2100-12-31")).toEqual(["2100-12-29", "2100-12-30", "2100-12-31"]);
+    expect(listWidgetDates("2100-12-31")).toEqual(["2100-12-29", "2100-12-30", "2100-12-31"]);
   });
 
   test("start no earlier than 1900", () => {
-    expect(listDates("1900-01-01")[0]).toBe("1900-01-01");
+    expect(listWidgetDates("1900-01-01")[0]).toBe("1900-01-01");
   });
 
   test("are empty when currentDate is well past 2100", () => {
-    expect(listDates("2101-06-01")).toEqual([]);
+    expect(listWidgetDates("2101-06-01")).toEqual([]);
   });
 });

@@ -4,8 +4,6 @@ import { rateDay } from "@/lib/almanac/ratedDay";
 import type { Rating } from "@/lib/almanac/rating";
 import { listDates } from "@/lib/calendar/dateRange";
 import { addDays } from "@/lib/calendar/solarDate";
-import { getCycleIndex, getCycleStemBranch } from "@/lib/calendar/stemBranch";
-import { createRange } from "@/lib/math/range";
 import { createFormatters } from "@/lib/text/formatters";
 import { cacheTemplates } from "@/lib/text/templateCache";
 
@@ -26,37 +24,26 @@ export interface WidgetRow {
   scoreText: string;
 }
 
-export interface WidgetTimeline {
-  rows: WidgetRow[];
-  /** Shown on a date that has no row. */
-  fallbackMessage: string;
+/** Returns 366 dates, from two days before `currentDate`. Dates outside 1900–2100 are omitted. */
+export function listWidgetDates(currentDate: string): string[] {
+  const startDate = addDays(currentDate, -PAST_DAY_COUNT);
+  return listDates({ startDate, endDate: addDays(startDate, TIMELINE_DAY_COUNT - 1) });
 }
 
-function buildRows(dates: string[], i18n: I18n): WidgetRow[] {
+/** Each of `dates` must be in 1900–2100. */
+export function buildWidgetRows(dates: string[], i18n: I18n): WidgetRow[] {
   const t = cacheTemplates<["widget"]>(i18n);
   const { formatWeekdayDate, formatLunarDayMonth, formatStemBranch } = createFormatters(t);
-  const lunarLabel = t("calendars.lunar");
-  const stemBranchTexts = createRange(0, 59).map((cycleIndex) =>
-    t("widget:stemBranchDay", { stemBranch: formatStemBranch(getCycleStemBranch(cycleIndex)) }),
-  );
-
   return dates.map((date) => {
     const { calendarDay, stemBranch, rating, score } = rateDay(date);
     return {
       date,
       solarText: formatWeekdayDate(date),
-      lunarLabel,
+      lunarLabel: t("calendars.lunar"),
       lunarText: formatLunarDayMonth(calendarDay.lunarDate),
-      stemBranchText: stemBranchTexts[getCycleIndex(stemBranch.day)],
+      stemBranchText: t("widget:stemBranchDay", { stemBranch: formatStemBranch(stemBranch.day) }),
       rating,
       scoreText: t(`widget:scores.${rating}`, { score }),
     };
   });
-}
-
-/** Builds the rows of 366 days, from two days before `currentDate`. Days outside 1900–2100 are omitted. */
-export function buildWidgetTimeline(currentDate: string, i18n: I18n): WidgetTimeline {
-  const startDate = addDays(currentDate, -PAST_DAY_COUNT);
-  const endDate = addDays(startDate, TIMELINE_DAY_COUNT - 1);
-  return { rows: buildRows(listDates({ startDate, endDate }), i18n), fallbackMessage: i18n.t("widget:outdated") };
 }
