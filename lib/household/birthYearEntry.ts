@@ -3,7 +3,7 @@ import { foldText } from "@/lib/text/folding";
 
 const YEAR_DIGIT_COUNT = 4;
 
-export type BirthYearError = "incomplete" | "malformed" | "outOfRange";
+type BirthYearError = "incomplete" | "malformed" | "outOfRange";
 type ParsedBirthYear = { year: number; error: null } | { year: null; error: BirthYearError };
 
 /** Parses a typed year in 1900–2100. Accepts surrounding spaces and full-width digits. */

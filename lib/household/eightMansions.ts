@@ -36,7 +36,7 @@ export const HOME_PLACEMENTS = [
   { id: "desk", mansions: ["phucVi", "sinhKhi"] },
 ] as const;
 
-export interface EightMansions {
+interface EightMansions {
   /** The index into `TRIGRAM_IDS` of the personal trigram (cung phi). */
   trigramIndex: number;
   /** 1..9, never 5. */

@@ -13,7 +13,7 @@ const MIN_LENDER_LUNAR_AGE = 20;
 const MAX_LENDER_LUNAR_AGE = 80;
 
 /** `kimLau`, `hoangOc` and `rating` are null below `MIN_RULE_LUNAR_AGE`. */
-export interface HouseBuildingCheck {
+interface HouseBuildingCheck {
   lunarAge: number;
   kimLau: KimLauResult | null;
   hoangOc: HoangOcResult | null;

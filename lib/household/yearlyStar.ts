@@ -34,7 +34,7 @@ const AFFLICTION_COUNTS: Record<Gender, { startIndex: number; step: number }> = 
   female: { startIndex: 4, step: -1 },
 };
 
-export interface YearlyStar {
+interface YearlyStar {
   /** The index into `YEARLY_STARS`. */
   starIndex: number;
   /** The index into `AFFLICTION_IDS`. */

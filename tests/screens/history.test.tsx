@@ -181,7 +181,7 @@ describe("list", () => {
     expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys)).not.toContain(`reading:${SAVED_CAST.id}`);
   });
 
-  test("shows the local time of each reading after the device has moved to UTC-11", async () => {
+  test("lists the original local times, newest first, after the device moves to UTC-11", async () => {
     const clock = { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -660 };
 
     await renderWithReadings("/history", { services: { clock } });
