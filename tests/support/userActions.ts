@@ -32,7 +32,7 @@ export async function openField(label) {
 }
 
 /** Moves a mounted picker to the option that has `value`. */
-export async function setPickerValue(label, value) {
+async function setPickerValue(label, value) {
   const picker = screen.UNSAFE_getAllByType(Picker).findLast((node) => node.props.accessibilityLabel === label);
   const index = picker.props.children.findIndex((item) => item.props.value === value);
   fireEvent(picker, "valueChange", value, index);
@@ -53,7 +53,7 @@ export async function confirmPickers(valuesByLabel) {
 }
 
 /** Confirms `YYYY-MM-DD` in the open date sheet, in Vietnamese. */
-export async function confirmDate(date) {
+async function confirmDate(date) {
   const [year, month, day] = date.split("-").map(Number);
   await confirmPickers({ Năm: year, Tháng: month, Ngày: day });
 }
