@@ -20,6 +20,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first render in a worker transforms every route.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: "100%",
   projects: [
     { displayName: "unit", testEnvironment: "node", testMatch: ["**/*.test.ts"], moduleNameMapper },
     createScreenProject("ios"),
