@@ -1,5 +1,6 @@
-import { parseSolarDate } from "@/lib/calendar/solarDate";
 import type { Page } from "@playwright/test";
+
+import { parseSolarDate } from "@/lib/calendar/solarDate";
 
 import type { AppFixtures } from "./fixtures";
 

@@ -1,6 +1,7 @@
-import type { PagerProps } from "@/services/pager";
 import { Children, type ReactNode, useImperativeHandle, useRef, useState } from "react";
 import { type PointerEvent, View } from "react-native";
+
+import type { PagerProps } from "@/services/pager";
 
 const MIN_SWIPE_DISTANCE = 60;
 
