@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from "react";
-import { View, type ViewProps } from "react-native";
+import { Keyboard, View, type ViewProps } from "react-native";
 
 import { useContentPadding } from "@/hooks/useContentPadding";
 
@@ -36,7 +36,7 @@ export function List<Item>({ filterKey, ...listProps }: ListProps<Item>): ReactN
       tabIndex={0}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={ListSeparator}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       // The default anchors the first visible row, which leaves prepended and newly matching rows above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
