@@ -4,6 +4,7 @@ import { test as baseTest, expect, type Page } from "@playwright/test";
 import type { Language } from "@/lib/text/languages";
 import { createI18n } from "@/locales/i18n";
 
+import { waitForAnimations } from "./animations";
 import { PREVIEW_URL } from "./baseConfig";
 
 /** Thursday 2027-01-07, 10:00 in Vietnam. */
@@ -18,6 +19,8 @@ export interface AppFixtures {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Text that is fading in has too little contrast.
+  await waitForAnimations(page);
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { DURATIONS_MS } from "@/constants/layout";
 
+import { waitForAnimations } from "../browser/animations";
 import { type AppFixtures, test } from "../browser/fixtures";
 
 const MAX_CAPTURE_HEIGHT = 3400;
@@ -29,6 +30,7 @@ export function captureScreen(name: string, { url, records, prepareScreen }: Cap
     await openApp(url, records);
     await prepareScreen?.(page, t);
     await page.waitForTimeout(DURATIONS_MS.cardFlip);
+    await waitForAnimations(page);
     const { width, height } = await page.evaluate(measureFullViewport);
     await page.setViewportSize({ width, height: Math.min(height, MAX_CAPTURE_HEIGHT) });
     await page.waitForTimeout(DURATIONS_MS.sheet);
