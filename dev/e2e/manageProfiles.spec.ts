@@ -48,6 +48,17 @@ test.describe("with 500 profiles", () => {
     expect(await page.getByText(/^Người \d+$/).count()).toBeLessThan(50);
   });
 
+  test("the list mounts no further rows while another screen covers it", async ({ page, openApp, t }) => {
+    await openApp("/profiles", records);
+    await page.getByText("Người 1", { exact: true }).waitFor();
+
+    await page.getByRole("button", { name: t("settings:title") }).click();
+    await page.getByRole("button", { name: t("actions.back") }).click();
+
+    await expect(page.getByText("Người 1", { exact: true })).toBeVisible();
+    expect(await page.getByText(/^Người \d+$/).count()).toBeLessThan(50);
+  });
+
   test("the selector finds the last profile by name", async ({ page, openApp, t }) => {
     await openApp("/charts", records);
     await page.getByLabel(t("profiles:selector.chipLabel", { name: "Người 1" })).click();

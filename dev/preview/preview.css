@@ -1,4 +1,4 @@
-/* Overrides two browser defaults that a phone does not have. */
+/* Overrides browser defaults that a phone does not have. */
 
 /* A text field shows focus with its own border. */
 input:focus,
@@ -9,4 +9,11 @@ textarea:focus {
 /* react-native-web ignores `thumbColor` while a switch is on. */
 div:has(+ input[role="switch"]:checked) {
   background-color: white !important;
+}
+
+/* A covered screen keeps its layout. Under `display: none`, FlashList measures a row height of 0 and mounts every row. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
 }
