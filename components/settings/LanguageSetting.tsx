@@ -11,9 +11,9 @@ import { useSettingsStore } from "@/stores/settingsStore";
 
 /** Each name is in its own language, so that a reader can find it whichever language is active. */
 const LANGUAGE_OPTIONS: Option<Language>[] = [
-  { value: "vi", label: "Tiếng Việt" },
-  { value: "en", label: "English" },
-  { value: "zh", label: "中文" },
+  { value: "vi", label: "Tiếng Việt", language: "vi" },
+  { value: "en", label: "English", language: "en" },
+  { value: "zh", label: "中文", language: "zh" },
 ];
 
 export function LanguageSetting(): ReactNode {

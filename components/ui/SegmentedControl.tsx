@@ -19,11 +19,17 @@ export function SegmentedControl<Value extends string | number>(props: ChoicePro
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            accessibilityLanguage={option.language}
             onPress={() => onChange(option.value)}
             className="min-h-11 min-w-11 shrink grow items-center justify-center rounded-control border border-outline px-2 py-1"
             style={isSelected && getTintStyle("action")}
           >
-            <Text variant="labelStrong" color={isSelected ? "action" : "secondary"} className="text-center">
+            <Text
+              variant="labelStrong"
+              color={isSelected ? "action" : "secondary"}
+              language={option.language}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Touchable>

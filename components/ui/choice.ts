@@ -1,8 +1,11 @@
 import { createRange } from "@/lib/math/range";
+import type { Language } from "@/lib/text/languages";
 
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** The language of `label`, when it is not the app's. */
+  language?: Language;
 }
 
 /** The props of every single-choice control. */

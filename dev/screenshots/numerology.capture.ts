@@ -10,7 +10,7 @@ function createRecords(name: string, birthDate: string): Record<string, unknown>
 
 captureScreen("numerology-empty", { url });
 captureScreen("numerology-reading", { url, records: createRecords("Đặng Thúy Vy", "1978-03-29") });
-captureScreen("numerology-no-latin-letters", { url, records: createRecords("王小明", "1999-11-11") });
+captureScreen("numerology-no-latin-letters", { url, records: createRecords("Мария", "1999-11-11") });
 captureScreen("numerology-calculation", {
   url,
   records: createRecords("Nguyễn Thị Mỹ", "1980-01-03"),

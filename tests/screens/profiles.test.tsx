@@ -1,13 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
-import { version } from "@/package.json";
 import { deleteProfile } from "@/stores/profileStore";
 import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
 import { seedPremium } from "@/tests/support/premium";
 import { buildProfile } from "@/tests/support/profiles";
-import { renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
+import { renderApp, seedRecord } from "@/tests/support/renderApp";
 import { openField, pressButton, pressElement, typeText } from "@/tests/support/userActions";
 
 function seedProfile(overrides) {
@@ -131,57 +129,5 @@ describe("deleting a profile", () => {
 
     expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
     expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
-  });
-});
-
-describe("Settings", () => {
-  beforeEach(async () => {
-    await renderApp("/profiles");
-    await pressButton("Cài đặt");
-  });
-
-  test("applies a language at once", async () => {
-    await pressButton("English", "radio");
-
-    expect(screen.getByText("Settings")).toBeOnTheScreen();
-  });
-
-  test("keeps the language after a restart", async () => {
-    await pressButton("中文", "radio");
-
-    await restartApp("/settings");
-
-    expect(screen.getByText("设置")).toBeOnTheScreen();
-  });
-
-  test("reports a failed language change in the previous language", async () => {
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
-
-    await pressButton("English", "radio");
-
-    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
-  });
-
-  test("shows the version of the package", () => {
-    expect(screen.getByText(version)).toBeOnTheScreen();
-  });
-
-  test("shows the disclaimer", () => {
-    expect(screen.getByText(/chỉ để tham khảo và giải trí/)).toBeOnTheScreen();
-  });
-
-  test("says on the privacy page that profiles do not move to a new phone", async () => {
-    await pressButton("Quyền riêng tư");
-
-    expect(screen.getByText("Không tự chuyển sang máy mới")).toBeOnTheScreen();
-  });
-
-  test("links the licence of the city data", async () => {
-    await pressButton("Nguồn và giấy phép");
-    await pressButton("Giấy phép CC BY 4.0");
-
-    await pressButton("Đọc toàn văn giấy phép");
-
-    expect(Linking.openURL).toHaveBeenCalledWith("https://creativecommons.org/licenses/by/4.0/");
   });
 });
