@@ -24,7 +24,8 @@ export function ProfileChip(): ReactNode {
         className="mx-2 min-h-11 max-w-[55%] flex-row items-center gap-2 rounded-full bg-hairline px-3"
       >
         <Icon name="person-circle-outline" />
-        <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+        {/* Relatives share the start of a Vietnamese name and differ at its end. */}
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" className="shrink">
           {profile.name}
         </Text>
         <Icon name="chevron-down" size={16} />

@@ -18,17 +18,21 @@ import type { YearCheckResultProps } from "../YearCheckScreen";
 
 const STRIP_YEAR_COUNT = 12;
 
-interface YearCellProps {
-  year: number;
-  /** Null when the person is too young for the rules. */
-  rating: Rating | null;
-  onPress: () => void;
+/** Null when the person is too young for the rules. */
+type YearRating = Rating | null;
+
+function useVerdictText(rating: YearRating): string {
+  const { t } = useTranslation("household");
+  return rating ? t(`house.ratings.${rating}`) : t("targetYear.tooYoung");
 }
 
-function YearCell({ year, rating, onPress }: YearCellProps): ReactNode {
-  const { t } = useTranslation("household");
+function RatingIcon({ rating, size }: { rating: YearRating; size: number }): ReactNode {
+  return <Icon name={rating ? RATING_ICONS[rating] : "hourglass-outline"} size={size} color={rating ?? "tertiary"} />;
+}
+
+function YearCell({ year, rating, onPress }: { year: number; rating: YearRating; onPress: () => void }): ReactNode {
   const { formatLabeledValue } = useHouseholdFormatters();
-  const verdict = rating ? t(`house.ratings.${rating}`) : t("targetYear.tooYoung");
+  const verdict = useVerdictText(rating);
   return (
     <View className="min-w-[16.6%] p-0.5">
       <Touchable
@@ -40,8 +44,20 @@ function YearCell({ year, rating, onPress }: YearCellProps): ReactNode {
         <Text variant="labelStrong" color={rating ?? "tertiary"}>
           {year}
         </Text>
-        {rating && <Icon name={RATING_ICONS[rating]} size={18} color={rating} />}
+        <RatingIcon rating={rating} size={18} />
       </Touchable>
+    </View>
+  );
+}
+
+function LegendEntry({ rating }: { rating: YearRating }): ReactNode {
+  const verdict = useVerdictText(rating);
+  return (
+    <View className="flex-row items-center gap-1">
+      <RatingIcon rating={rating} size={14} />
+      <Text variant="label" color="tertiary">
+        {verdict}
+      </Text>
     </View>
   );
 }
@@ -50,28 +66,20 @@ function YearCell({ year, rating, onPress }: YearCellProps): ReactNode {
 export function YearStrip({ person, targetYear, onSelectYear }: YearCheckResultProps): ReactNode {
   const { t } = useTranslation("household");
   const years = createRange(targetYear + 1, Math.min(targetYear + STRIP_YEAR_COUNT, MAX_YEAR));
+  const ratings = years.map((year) => checkHouseBuildingAge(person.birthLunarYear, year).rating);
   if (years.length === 0) return null;
   return (
     <Section title={t("house.yearStrip")} color="house">
       <View className="-m-0.5 flex-row flex-wrap">
-        {years.map((year) => (
-          <YearCell
-            key={year}
-            year={year}
-            rating={checkHouseBuildingAge(person.birthLunarYear, year).rating}
-            onPress={() => onSelectYear(year)}
-          />
+        {years.map((year, index) => (
+          <YearCell key={year} year={year} rating={ratings[index]} onPress={() => onSelectYear(year)} />
         ))}
       </View>
       <View aria-hidden className="flex-row flex-wrap gap-x-3">
         {RATINGS.map((rating) => (
-          <View key={rating} className="flex-row items-center gap-1">
-            <Icon name={RATING_ICONS[rating]} size={14} color={rating} />
-            <Text variant="label" color="tertiary">
-              {t(`house.ratings.${rating}`)}
-            </Text>
-          </View>
+          <LegendEntry key={rating} rating={rating} />
         ))}
+        {ratings.includes(null) && <LegendEntry rating={null} />}
       </View>
     </Section>
   );
