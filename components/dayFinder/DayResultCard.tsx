@@ -55,9 +55,14 @@ export function DayResultCard({ day, activity }: { day: DayAlmanac; activity: Ac
             {t("favourableStars", { names: formatList(reasons.stars.map((starId) => t(`almanac:stars.${starId}`))) })}
           </Text>
         )}
-        <Text variant="label" color="lunar">
-          {t("goodHours", { hours: formatList(goodHourRanges) })}
-        </Text>
+        {/* In a single text, a line can break after the dash of a range. */}
+        <View className="flex-row flex-wrap gap-x-2.5">
+          {[t("goodHours"), ...goodHourRanges].map((text) => (
+            <Text key={text} variant="label" color="lunar">
+              {text}
+            </Text>
+          ))}
+        </View>
       </View>
     </Card>
   );

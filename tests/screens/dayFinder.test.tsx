@@ -25,7 +25,7 @@ describe("the day finder", () => {
   test("describes a result by its dates, reasons and good hours", async () => {
     await searchThreeDays();
     expect(screen.getByTestId("day-result")).toHaveTextContent(
-      /Thứ Sáu, 8\/1\/2027.*1\/12 âm lịch.*Hoàng đạo.*Sinh Khí.*Giờ tốt: 1–3, 7–9, 11–13, 13–15, 19–21, 21–23/,
+      /Thứ Sáu, 8\/1\/2027.*1\/12 âm lịch.*Hoàng đạo.*Sinh Khí.*Giờ tốt:(1–3)(7–9)(11–13)(13–15)(19–21)(21–23)/,
     );
   });
 
