@@ -8,6 +8,7 @@ import { Field } from "@/components/ui/Field";
 import { SelectField } from "@/components/ui/SelectField";
 import { Text } from "@/components/ui/Text";
 import { useCurrentDate } from "@/hooks/useCurrentTime";
+import { useDateUnits } from "@/hooks/useDateUnits";
 import { useFormatters } from "@/hooks/useFormatters";
 import { findNextAnniversaryDate } from "@/lib/calendar/anniversary";
 import { MAX_LUNAR_DAY } from "@/lib/calendar/lunarCalendar";
@@ -24,18 +25,19 @@ export function AnniversaryFields({ draft, onChange }: EventFieldsProps): ReactN
   const { formatCountdown } = useOccasionText();
   const currentDate = useCurrentDate();
   const nextDate = findNextAnniversaryDate(draft, currentDate);
-  const columns = [
-    { unit: "day", options: createNumberOptions(1, MAX_LUNAR_DAY, formatLunarDay) },
-    { unit: "month", options: createNumberOptions(1, MONTHS_PER_COMMON_YEAR, formatLunarMonth) },
-  ] as const;
+  const units = useDateUnits().filter((unit) => unit !== "year");
+  const optionsByUnit = {
+    day: createNumberOptions(1, MAX_LUNAR_DAY, formatLunarDay),
+    month: createNumberOptions(1, MONTHS_PER_COMMON_YEAR, formatLunarMonth),
+  };
   return (
     <>
       <View className="flex-row gap-2">
-        {columns.map(({ unit, options }) => (
+        {units.map((unit) => (
           <View key={unit} className="flex-1">
             <SelectField
               label={t(`editor.${unit}`)}
-              options={options}
+              options={optionsByUnit[unit]}
               value={draft[unit]}
               onChange={(value) => onChange({ [unit]: value })}
             />

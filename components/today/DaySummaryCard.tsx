@@ -7,6 +7,7 @@ import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useDateUnits } from "@/hooks/useDateUnits";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useNarrowLayout } from "@/hooks/useNarrowLayout";
 import type { DayAlmanac } from "@/lib/almanac/dayAlmanac";
@@ -79,9 +80,10 @@ function StemBranchRow({ stemBranch }: Pick<DayAlmanac, "stemBranch">): ReactNod
   const { t } = useTranslation();
   const { formatStemBranch } = useFormatters();
   const { explainStemBranch } = useAlmanacExplanations();
+  const units = useDateUnits();
   return (
     <Touchable onPress={explainStemBranch} className="flex-row gap-1 border-t border-hairline pt-3">
-      {(["day", "month", "year"] as const).map((unit) => (
+      {units.map((unit) => (
         <View key={unit} className="flex-1">
           <Text variant="label" color="tertiary">
             {t(`units.${unit}`)}

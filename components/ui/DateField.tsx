@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useDateUnits } from "@/hooks/useDateUnits";
 import { useFormatters } from "@/hooks/useFormatters";
 import { formatSolarDate, getSolarMonthDayCount, MAX_YEAR, MIN_YEAR, parseSolarDate } from "@/lib/calendar/solarDate";
 
@@ -28,17 +29,18 @@ interface DateColumnsProps {
 /** The day, month and year pickers of a solar or a lunar date. */
 export function DateColumns({ value, dayCount, minYear = MIN_YEAR, onChange }: DateColumnsProps): ReactNode {
   const { t } = useTranslation();
-  const columns = [
-    { unit: "day", flex: 1, options: createNumberOptions(1, dayCount) },
-    { unit: "month", flex: 1, options: createNumberOptions(1, 12) },
-    { unit: "year", flex: 1.25, options: createNumberOptions(minYear, MAX_YEAR) },
-  ] as const;
-  return columns.map(({ unit, flex, options }) => (
+  const units = useDateUnits();
+  const optionsByUnit = {
+    day: createNumberOptions(1, dayCount),
+    month: createNumberOptions(1, 12),
+    year: createNumberOptions(minYear, MAX_YEAR),
+  };
+  return units.map((unit) => (
     <PickerColumn
       key={unit}
-      flex={flex}
+      flex={unit === "year" ? 1.25 : 1}
       label={t(`units.${unit}`)}
-      options={options}
+      options={optionsByUnit[unit]}
       value={value[unit]}
       onChange={(unitValue) => onChange({ ...value, [unit]: unitValue })}
     />

@@ -1,10 +1,11 @@
-import { type ComponentProps, type ReactNode, useRef } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
 import { TextField } from "@/components/ui/TextField";
+import { type DateUnit, useDateUnits } from "@/hooks/useDateUnits";
 
-type DateText = Record<"day" | "month" | "year", string>;
+type DateText = Record<DateUnit, string>;
 
 interface DateInputsProps {
   value: DateText;
@@ -15,32 +16,28 @@ interface DateInputsProps {
 /** The day, month and year in one row. The keyboard's return key moves the focus to the next of them. */
 export function DateInputs({ value, hasError, onChange }: DateInputsProps): ReactNode {
   const { t } = useTranslation();
-  const monthRef = useRef<TextInput>(null);
-  const yearRef = useRef<TextInput>(null);
-
-  function getInputProps(unit: keyof DateText): ComponentProps<typeof TextField> {
-    return {
-      label: t(`units.${unit}`),
-      value: value[unit],
-      hasError,
-      inputMode: "numeric",
-      returnKeyType: unit === "year" ? "done" : "next",
-      submitBehavior: unit === "year" ? "blurAndSubmit" : "submit",
-      onChangeText: (text) => onChange({ [unit]: text }),
-    };
-  }
-
+  const units = useDateUnits();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const lastIndex = units.length - 1;
   return (
     <View className="flex-row gap-2 pt-1">
-      <View className="flex-1">
-        <TextField {...getInputProps("day")} onSubmitEditing={() => monthRef.current?.focus()} />
-      </View>
-      <View className="flex-1">
-        <TextField {...getInputProps("month")} ref={monthRef} onSubmitEditing={() => yearRef.current?.focus()} />
-      </View>
-      <View style={{ flex: 1.4 }}>
-        <TextField {...getInputProps("year")} ref={yearRef} />
-      </View>
+      {units.map((unit, index) => (
+        <View key={unit} style={{ flex: unit === "year" ? 1.4 : 1 }}>
+          <TextField
+            ref={(input) => {
+              inputsRef.current[index] = input;
+            }}
+            label={t(`units.${unit}`)}
+            value={value[unit]}
+            hasError={hasError}
+            inputMode="numeric"
+            returnKeyType={index === lastIndex ? "done" : "next"}
+            submitBehavior={index === lastIndex ? "blurAndSubmit" : "submit"}
+            onChangeText={(text) => onChange({ [unit]: text })}
+            onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
+          />
+        </View>
+      ))}
     </View>
   );
 }

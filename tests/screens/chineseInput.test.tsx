@@ -1,0 +1,18 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp, seedRecord } from "@/tests/support/renderApp";
+
+beforeEach(async () => {
+  await seedRecord("settings", { lang: "zh", dreamRegion: "north" });
+  await renderApp("/profile-editor");
+});
+
+test("orders the birth date inputs as year, month and day", () => {
+  const labels = screen.getAllByLabelText(/^[年月日]$/).map((input) => input.props["aria-label"]);
+
+  expect(labels).toEqual(["年", "月", "日"]);
+});
+
+test("sets a text input in the bundled Chinese font", () => {
+  expect(screen.getByLabelText("年")).toHaveProp("className", expect.stringContaining("font-chinese"));
+});
