@@ -22,6 +22,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: "100%",
+  // A worker with a heap above 1 GB takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: "500MB",
   projects: [
     { displayName: "unit", testEnvironment: "node", testMatch: ["**/*.test.ts"], moduleNameMapper },
     createScreenProject("ios"),
