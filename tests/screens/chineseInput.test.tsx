@@ -1,11 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp, seedRecord } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
 
-beforeEach(async () => {
-  await seedRecord("settings", { lang: "zh", dreamRegion: "north" });
-  await renderApp("/profile-editor");
-});
+beforeEach(() => renderApp("/profile-editor", { language: "zh" }));
 
 test("orders the birth date inputs as year, month and day", () => {
   const labels = screen.getAllByLabelText(/^[年月日]$/).map((input) => input.props["aria-label"]);
