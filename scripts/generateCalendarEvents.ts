@@ -25,12 +25,12 @@ const MOON_MIN_AMPLITUDE_ARCSECONDS = 0.001;
 const FIRST_TERM = { longitude: 285, januaryDay: 5 };
 const DEGREES_PER_TERM = 15;
 
-const earthOrbit = buildPreciseOrbitSeries(earthTheory);
+const earthLongitudeSeries = buildPreciseOrbitSeries(earthTheory).longitude;
 const moonSeries = buildMoonLongitudeSeries(MOON_MIN_AMPLITUDE_ARCSECONDS);
 
 function computeMoonElongation(centuries: number): ValueAndRate {
   const moon = computeMoonLongitude(moonSeries, centuries);
-  const sun = computeSunLongitude(earthOrbit, centuries);
+  const sun = computeSunLongitude(earthLongitudeSeries, centuries);
   return { value: moon.value - sun.value, rate: moon.rate - sun.rate };
 }
 
@@ -48,7 +48,7 @@ function findSolarTerms(year: number): number[] {
   return createRange(0, 360 / DEGREES_PER_TERM - 1).map((index) => {
     const arcDegrees = index * DEGREES_PER_TERM;
     return findAngleCrossing(
-      (centuries) => computeSunLongitude(earthOrbit, centuries),
+      (centuries) => computeSunLongitude(earthLongitudeSeries, centuries),
       FIRST_TERM.longitude + arcDegrees,
       Date.UTC(year, 0, FIRST_TERM.januaryDay) + (arcDegrees / 360) * TROPICAL_YEAR_MILLIS,
     );

@@ -6,11 +6,16 @@ import { computeMoonLongitude, computeSunLongitude } from "./luminaries";
 import { applyNutation, computeNutationInLongitude } from "./nutation";
 import type { LuminaryId, PlanetPosition, PlanetPositions } from "./planets";
 import { evaluatePoissonSeries, type ValueAndRate } from "./poissonSeries";
-import { computeGeocentricLongitude, evaluateOrbitSeries, type StateVector, SUN_STATE } from "./stateVector";
+import {
+  computeGeocentricLongitude,
+  convertEarthToSunLongitude,
+  evaluateOrbitSeries,
+  type StateVector,
+} from "./stateVector";
 import { assertSupportedInstant, convertMillisToCenturies } from "./timeScales";
 
 const LONGITUDE_FUNCTIONS: Record<LuminaryId, (centuries: number) => ValueAndRate> = {
-  sun: (centuries) => computeSunLongitude(getEphemerisTables().earth, centuries),
+  sun: (centuries) => computeSunLongitude(getEphemerisTables().earth.longitude, centuries),
   moon: (centuries) => computeMoonLongitude(getEphemerisTables().moon, centuries),
 };
 
@@ -34,7 +39,7 @@ export function computePlanetPositions(utcMillis: number): PlanetPositions {
     createPosition(computeGeocentricLongitude(body, earth), nutation);
 
   return {
-    sun: computePosition(SUN_STATE),
+    sun: createPosition(convertEarthToSunLongitude(earth.longitude), nutation),
     moon: createPosition(evaluatePoissonSeries(tables.moon, centuries), nutation),
     mercury: computePosition(evaluateOrbitSeries(tables.mercury, centuries)),
     venus: computePosition(evaluateOrbitSeries(tables.venus, centuries)),

@@ -1,10 +1,10 @@
 /** Apparent longitudes in radians. The series are parameters, so that generators can pass longer ones than the app. */
 import { applyNutation, computeNutationInLongitude } from "./nutation";
 import { evaluatePoissonSeries, type PoissonSeries, type ValueAndRate } from "./poissonSeries";
-import { computeGeocentricLongitude, evaluateOrbitSeries, type OrbitSeries, SUN_STATE } from "./stateVector";
+import { convertEarthToSunLongitude } from "./stateVector";
 
-export function computeSunLongitude(earthOrbit: OrbitSeries, centuries: number): ValueAndRate {
-  const longitude = computeGeocentricLongitude(SUN_STATE, evaluateOrbitSeries(earthOrbit, centuries));
+export function computeSunLongitude(earthLongitudeSeries: PoissonSeries, centuries: number): ValueAndRate {
+  const longitude = convertEarthToSunLongitude(evaluatePoissonSeries(earthLongitudeSeries, centuries));
   return applyNutation(longitude, computeNutationInLongitude(centuries));
 }
 

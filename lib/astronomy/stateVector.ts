@@ -20,13 +20,16 @@ export interface OrbitSeries {
   radius: PoissonSeries;
 }
 
-export const SUN_STATE: StateVector = { x: 0, y: 0, z: 0, velocityX: 0, velocityY: 0 };
+interface OrbitState extends StateVector {
+  /** Heliocentric, in radians. */
+  longitude: ValueAndRate;
+}
 
 const LIGHT_SPEED_AU_PER_CENTURY = 173.1446327 * DAYS_PER_CENTURY;
 /** Radians per century. */
 const EARTH_MEAN_MOTION = 628.3076;
 
-export function evaluateOrbitSeries(orbit: OrbitSeries, centuries: number): StateVector {
+export function evaluateOrbitSeries(orbit: OrbitSeries, centuries: number): OrbitState {
   const longitude = evaluatePoissonSeries(orbit.longitude, centuries);
   const latitude = evaluatePoissonSeries(orbit.latitude, centuries);
   const radius = evaluatePoissonSeries(orbit.radius, centuries);
@@ -44,7 +47,19 @@ export function evaluateOrbitSeries(orbit: OrbitSeries, centuries: number): Stat
     z: height,
     velocityX: radialSpeed * cosLongitude - tangentialSpeed * sinLongitude,
     velocityY: radialSpeed * sinLongitude + tangentialSpeed * cosLongitude,
+    longitude,
   };
+}
+
+/**
+ * Returns the Sun's longitude as seen from Earth, corrected for aberration. Kepler's second law gives the distance
+ * from the rate of `earthLongitude`, which avoids the radius series and changes the result by less than 0.01″.
+ */
+export function convertEarthToSunLongitude(earthLongitude: ValueAndRate): ValueAndRate {
+  const { value, rate } = earthLongitude;
+  const distanceAu = Math.sqrt(EARTH_MEAN_MOTION / rate);
+  const lightTimeCenturies = distanceAu / LIGHT_SPEED_AU_PER_CENTURY;
+  return { value: value + Math.PI - lightTimeCenturies * rate, rate };
 }
 
 /**
