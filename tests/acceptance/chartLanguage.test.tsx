@@ -5,9 +5,8 @@ import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
 import { PALACE_IDS } from "@/lib/ziwei/palaces";
 import { MAJOR_STAR_IDS } from "@/lib/ziwei/stars";
 import { createI18n } from "@/locales/i18n";
-
-import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "../support/charts";
-import { pressElement } from "../support/userActions";
+import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "@/tests/support/charts";
+import { pressElement, pressText } from "@/tests/support/userActions";
 
 const CACHE_KEY = "chartCache:id-Minh:ziwei";
 
@@ -28,11 +27,11 @@ test("check 5: switching to zh translates the chart reading and changes no posit
   const cachedChart = await AsyncStorage.getItem(CACHE_KEY);
   expect(positions[0]).toEqual({ branchId: "dragon", starIds: ["thamLang"] });
 
-  await pressElement(screen.getByText("Hồ sơ"));
+  await pressText("Hồ sơ");
   await pressElement(screen.getByLabelText("Cài đặt"));
-  await pressElement(screen.getByText("中文"));
+  await pressText("中文");
   await pressElement(screen.getByLabelText("返回"));
-  await pressElement(screen.getByText("命盘"));
+  await pressText("命盘");
 
   const translateToChinese = createI18n("zh").t;
   expect(screen.getByText(translateToChinese("ziweiReadings:majorStars.thatSat.career"))).toBeOnTheScreen();

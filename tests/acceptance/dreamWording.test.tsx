@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { mockListLayout } from "@/tests/support/listLayout";
 import { advanceTime, renderApp } from "@/tests/support/renderApp";
-import { pressElement, typeText } from "@/tests/support/userActions";
+import { pressText, typeText } from "@/tests/support/userActions";
 
 beforeAll(mockListLayout);
 
@@ -15,7 +15,7 @@ test("check 12: the results for snake change wording from northern to southern",
   expect(screen.getByText(/^Results: /)).toBeOnTheScreen();
   expect(screen.getByText("rắn bò vào nhà")).toBeOnTheScreen();
 
-  await pressElement(screen.getByText("Southern"));
+  await pressText("Southern");
 
   expect(screen.getByText("rắn bò vô nhà")).toBeOnTheScreen();
   expect(screen.queryByText("rắn bò vào nhà")).not.toBeOnTheScreen();

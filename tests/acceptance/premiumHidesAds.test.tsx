@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderOnlineApp, seedNamedProfiles, seedPremium } from "@/tests/support/premium";
+import { renderOnlineApp, seedPremium } from "@/tests/support/premium";
 import { listRouteUrls } from "@/tests/support/routeUrls";
+import { seedNamedProfiles } from "@/tests/support/storage";
 import { resetStores } from "@/tests/support/zustandMock";
 
 const TAB_URLS = ["/", "/charts", "/lookups", "/profiles"];

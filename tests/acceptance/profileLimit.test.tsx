@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
-import { seedNamedProfiles } from "@/tests/support/premium";
 import { renderApp } from "@/tests/support/renderApp";
+import { seedNamedProfiles } from "@/tests/support/storage";
 import { pressButton } from "@/tests/support/userActions";
 
 test("check 2: adding a third profile on the free tier opens Premium and creates no profile", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderChart } from "../support/charts";
-import { pressButton } from "../support/userActions";
+import { renderChart } from "@/tests/support/charts";
+import { pressButton } from "@/tests/support/userActions";
 
 test("check 4: Zi Wei is disabled with a note when the birth time is unknown", async () => {
   const { t } = await renderChart("ziwei", { birthTime: null });

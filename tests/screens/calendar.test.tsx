@@ -3,13 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { NativePager } from "@/services/NativePager";
 import { buildEvent } from "@/tests/support/events";
 import { createPagerDriver } from "@/tests/support/pagerActions";
-import { renderApp, seedRecord } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { seedRecord } from "@/tests/support/storage";
 import {
   confirmPickers,
   enterDate,
   openField,
   pressButton,
   pressElement,
+  pressText,
   setSwitch,
 } from "@/tests/support/userActions";
 
@@ -60,7 +62,7 @@ describe("the month calendar", () => {
 
   test("returns to the current month", async () => {
     await renderApp("/calendar?date=1900-01-01");
-    await pressElement(screen.getByText("Hôm nay"));
+    await pressText("Hôm nay");
     expectVisibleMonth("Tháng 1, 2027");
   });
 

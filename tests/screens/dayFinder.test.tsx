@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildProfile } from "@/tests/support/profiles";
-import { renderApp, seedRecord } from "@/tests/support/renderApp";
-import { enterDate, openField, pressElement, selectOption, setSwitch } from "@/tests/support/userActions";
+import { renderApp } from "@/tests/support/renderApp";
+import { seedProfile } from "@/tests/support/storage";
+import { enterDate, openField, pressElement, pressText, selectOption, setSwitch } from "@/tests/support/userActions";
 
 /** Searches 7–9 January 2027 for an opening. Only Friday the 8th, a Đinh Hợi day, matches. */
 async function searchThreeDays() {
@@ -11,14 +11,9 @@ async function searchThreeDays() {
   await selectOption("Việc cần làm", "opening");
 }
 
-async function seedProfile(birthDate) {
-  const profile = buildProfile({ name: "Lan", gender: "female", birthDate });
-  await seedRecord(`profile:${profile.id}`, profile);
-}
-
 async function chooseProfile(fieldLabel) {
   await openField(fieldLabel);
-  await pressElement(screen.getByText("Lan"));
+  await pressText("Lan");
 }
 
 describe("the day finder", () => {
@@ -54,7 +49,7 @@ describe("the day finder", () => {
   });
 
   test("excludes a clash with the lunar birth year of a person born before Tết", async () => {
-    await seedProfile("1990-01-20");
+    await seedProfile({ name: "Lan", gender: "female", birthDate: "1990-01-20" });
     await searchThreeDays();
     await chooseProfile("Người thứ hai");
     expect(screen.getByText("Chưa có ngày phù hợp")).toBeOnTheScreen();
@@ -63,19 +58,19 @@ describe("the day finder", () => {
   test("offers to include weekdays when only they match", async () => {
     await searchThreeDays();
     await setSwitch("Chỉ thứ Bảy, Chủ Nhật", true);
-    await pressElement(screen.getByText("Xem cả ngày thường"));
+    await pressText("Xem cả ngày thường");
     expect(screen.getByText("Có 1 ngày phù hợp")).toBeOnTheScreen();
   });
 
   test("offers the longest range when no day matches", async () => {
     await renderApp("/day-finder");
     await enterDate("Đến ngày", "2027-01-09");
-    await pressElement(screen.getByText("Tìm trong cả năm"));
+    await pressText("Tìm trong cả năm");
     expect(screen.getByLabelText("Đến ngày: 8/1/2028")).toBeOnTheScreen();
   });
 
   test("shows the bride's Kim Lâu for each lunar year in the range", async () => {
-    await seedProfile("2000-06-15");
+    await seedProfile({ name: "Lan", gender: "female", birthDate: "2000-06-15" });
     await renderApp("/day-finder");
     await chooseProfile("Cô dâu");
     const rowTexts = screen
@@ -92,7 +87,7 @@ describe("the day finder", () => {
   });
 
   test("omits Kim Lâu for other activities", async () => {
-    await seedProfile("2000-06-15");
+    await seedProfile({ name: "Lan", gender: "female", birthDate: "2000-06-15" });
     await searchThreeDays();
     await chooseProfile("Người thứ nhất");
     expect(screen.queryByText("Kim Lâu của cô dâu")).toBeNull();

@@ -4,7 +4,7 @@ import { impactAsync } from "expo-haptics";
 import { mockListLayout } from "@/tests/support/listLayout";
 import { createScriptedRandomBytes } from "@/tests/support/randomBytes";
 import { renderApp } from "@/tests/support/renderApp";
-import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
+import { pressButton, pressElement, pressText, typeText } from "@/tests/support/userActions";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn() }));
 
@@ -71,7 +71,7 @@ describe("I Ching", () => {
   test("opens the page of the changed hexagram", async () => {
     await castHexagram([9, 8, 8, 6, 7, 8]);
 
-    await pressElement(screen.getByText("Quẻ số 45"));
+    await pressText("Quẻ số 45");
 
     expect(screen).toHavePathname("/iching/hexagrams/45");
   });
@@ -100,10 +100,10 @@ describe("question", () => {
 describe("hexagram list", () => {
   test("opens a hexagram found without diacritics", async () => {
     const { t } = await renderApp("/iching");
-    await pressElement(screen.getByText(t("iching:browser.title")));
+    await pressText(t("iching:browser.title"));
     await typeText(t("iching:browser.search"), "hoa thuy vi te");
 
-    await pressElement(screen.getByText("64. Hỏa Thủy Vị Tế"));
+    await pressText("64. Hỏa Thủy Vị Tế");
 
     expect(screen).toHavePathname("/iching/hexagrams/64");
   });

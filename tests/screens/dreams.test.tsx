@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 
 import { mockListLayout } from "@/tests/support/listLayout";
 import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
-import { pressElement, typeText } from "@/tests/support/userActions";
+import { pressText, typeText } from "@/tests/support/userActions";
 
 const SEARCH_LABEL = "Bạn mơ thấy gì?";
 const SEARCH_DEBOUNCE_MS = 200;
@@ -24,7 +24,7 @@ describe("browsing", () => {
 
   test("narrows the list to the selected category", async () => {
     await renderApp("/dreams");
-    await pressElement(screen.getByText("Ăn uống"));
+    await pressText("Ăn uống");
     expect(screen.getByText("Cơm rang")).toBeOnTheScreen();
     expect(screen.queryByText("Rắn")).not.toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe("searching", () => {
   test("returns to the categories from the empty state", async () => {
     const { t } = await renderApp("/dreams");
     await submitQuery("zzzz");
-    await pressElement(screen.getByText(t("dreams:noResults.action")));
+    await pressText(t("dreams:noResults.action"));
     await advanceTime(SEARCH_DEBOUNCE_MS);
     expect(screen.getByText("Tất cả")).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe("region", () => {
 
   test("persists across a restart", async () => {
     await renderApp("/dreams");
-    await pressElement(screen.getByText("Miền Nam"));
+    await pressText("Miền Nam");
     await restartApp("/dreams");
     expect(screen.getByText("Rắn bò vô nhà")).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe("region", () => {
   test("stays unchanged and shows an error when the write fails", async () => {
     const { t } = await renderApp("/dreams");
     AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
-    await pressElement(screen.getByText("Miền Nam"));
+    await pressText("Miền Nam");
     expect(screen.getByText(t("storage.writeFailed"))).toBeOnTheScreen();
     expect(screen.getByText("Rắn bò vào nhà")).toBeOnTheScreen();
   });

@@ -3,15 +3,11 @@ import { fireEvent, renderHook, screen, waitFor, within } from "@testing-library
 import { ScrollView } from "react-native";
 
 import { useChart } from "@/hooks/useChart";
-
-import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "../support/charts";
-import { buildProfile, SAIGON } from "../support/profiles";
-import { renderApp, seedRecord } from "../support/renderApp";
-import { pressElement, selectOption } from "../support/userActions";
-
-async function pressText(text) {
-  await pressElement(screen.getByText(text));
-}
+import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "@/tests/support/charts";
+import { buildProfile, SAIGON } from "@/tests/support/profiles";
+import { renderApp } from "@/tests/support/renderApp";
+import { seedProfile } from "@/tests/support/storage";
+import { pressElement, pressText, selectOption } from "@/tests/support/userActions";
 
 describe("useChart", () => {
   test("returns the cached chart on a second mount without calling the engine", async () => {
@@ -41,7 +37,7 @@ describe("the Charts tab", () => {
   });
 
   test("resets the viewed year when another profile is selected", async () => {
-    await seedRecord("profile:id-Vy", buildProfile({ name: "Vy", birthDate: "2010-06-01" }));
+    await seedProfile({ name: "Vy", birthDate: "2010-06-01" });
     await renderChart("ziwei", REFERENCE_BIRTH);
     await selectOption("Năm xem", 1980);
 

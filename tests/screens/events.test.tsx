@@ -3,8 +3,17 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeReminderScheduler } from "@/dev/fakes/fakeReminderScheduler";
 import { buildEvent, buildEventRecords } from "@/tests/support/events";
-import { advanceTime, renderApp, restartApp, returnToForeground, seedRecord } from "@/tests/support/renderApp";
-import { enterTime, pressButton, pressElement, selectOption, setSwitch, typeText } from "@/tests/support/userActions";
+import { advanceTime, renderApp, restartApp, returnToForeground } from "@/tests/support/renderApp";
+import { seedRecord } from "@/tests/support/storage";
+import {
+  enterTime,
+  pressButton,
+  pressElement,
+  pressText,
+  selectOption,
+  setSwitch,
+  typeText,
+} from "@/tests/support/userActions";
 
 /** Falls on 2027-01-19, 2028-01-08 and 2029-01-26. */
 const EVENT = buildEvent({ id: "grandfather", reminderLeadDays: 3 });
@@ -18,7 +27,7 @@ async function launchApp(url, events = [EVENT]) {
 
 async function openStoredEvent() {
   await launchApp("/events");
-  await pressElement(screen.getByText(EVENT.title));
+  await pressText(EVENT.title);
 }
 
 async function openNewEvent() {
@@ -111,7 +120,7 @@ describe("the event editor", () => {
     ["/calendar?date=2027-03-15", "/event-editor?date=2027-03-01"],
   ])("opens from %s as %s", async (url, expectedUrl) => {
     await launchApp(url, []);
-    await pressElement(screen.getByText("Thêm ngày giỗ, sự kiện"));
+    await pressText("Thêm ngày giỗ, sự kiện");
     expect(screen).toHavePathnameWithParams(expectedUrl);
   });
 

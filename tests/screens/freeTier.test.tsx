@@ -3,9 +3,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import { PromotionAdSlot } from "@/components/ads/PromotionAdSlot";
 import { FailingAdSlot } from "@/dev/fakes/FakeAdSlot";
-import { renderOnlineApp, seedNamedProfiles, seedPremium } from "@/tests/support/premium";
+import { renderOnlineApp, seedPremium } from "@/tests/support/premium";
 import { renderApp } from "@/tests/support/renderApp";
-import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
+import { seedNamedProfiles } from "@/tests/support/storage";
+import { pressButton, pressElement, pressText, typeText } from "@/tests/support/userActions";
 
 const ENGLISH = { language: "en" };
 const LIMIT_EXPLANATION = /can edit only the first 2 profiles/;
@@ -32,7 +33,7 @@ describe("at the profile limit", () => {
   test("adding from the profile selector opens Premium", async () => {
     await renderApp("/charts?type=bazi", ENGLISH);
     await pressElement(screen.getByLabelText("Profile: An"));
-    await pressElement(screen.getByText("Add a profile"));
+    await pressText("Add a profile");
     expect(screen).toHavePathname("/premium");
   });
 
@@ -60,7 +61,7 @@ describe("over the profile limit", () => {
   test("the extra profile can be selected for a chart", async () => {
     await renderApp("/charts?type=bazi", ENGLISH);
     await pressElement(screen.getByLabelText("Profile: An"));
-    await pressElement(screen.getByText("Chi"));
+    await pressText("Chi");
     expect(screen.getByLabelText("Profile: Chi")).toBeOnTheScreen();
   });
 
@@ -142,7 +143,7 @@ describe("the ad banner", () => {
     ["/profiles", "Charts for the whole family", "premium"],
   ])("on %s, the production promotion %j opens the route %s", async (url, title, expectedSegment) => {
     await renderOnlineApp(url, { ...ENGLISH, services: { AdSlot: PromotionAdSlot } });
-    await pressElement(screen.getByText(title));
+    await pressText(title);
     expect(screen).toHaveSegments([expectedSegment]);
   });
 });

@@ -2,8 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
-import { advanceTime, renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
-import { pressButton, pressElement, typeText } from "@/tests/support/userActions";
+import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
+import { readStoredRecords, seedRecord } from "@/tests/support/storage";
+import { pressButton, pressElement, pressText, typeText } from "@/tests/support/userActions";
 
 const QUESTION_LABEL = "Câu hỏi (không bắt buộc)";
 const NOTE_LABEL = "Ghi chú (không bắt buộc)";
@@ -24,11 +25,6 @@ async function castWithQuestion() {
 async function dismissSheet() {
   await pressButton("Đóng");
   await advanceTime(1000);
-}
-
-async function readStoredReadings() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:"));
-  return (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json).data);
 }
 
 function getListedTimes() {
@@ -109,7 +105,7 @@ describe("saving", () => {
 
     await pressButton("Lưu");
 
-    expect(await readStoredReadings()).toMatchObject([
+    expect(await readStoredRecords("reading:")).toMatchObject([
       {
         kind: "iching",
         question: "Có nên chuyển nhà?",
@@ -134,7 +130,7 @@ describe("saving", () => {
 
     await pressButton("Lưu");
 
-    expect(await readStoredReadings()).toMatchObject([{ note: "ế".repeat(1000) }]);
+    expect(await readStoredRecords("reading:")).toMatchObject([{ note: "ế".repeat(1000) }]);
   });
 
   test("rejects a note of 1,001 characters and names the limit", async () => {
@@ -144,7 +140,7 @@ describe("saving", () => {
     await pressButton("Lưu");
 
     expect(screen.getByText("Chỉ được tối đa 1000 ký tự; hiện có 1001.")).toBeOnTheScreen();
-    expect(await readStoredReadings()).toEqual([]);
+    expect(await readStoredRecords("reading:")).toEqual([]);
   });
 
   test("keeps the note and reports a failed write", async () => {
@@ -167,7 +163,7 @@ describe("saving", () => {
     await pressButton("Lưu");
 
     await restartApp("/history");
-    await pressElement(screen.getByText(/^Thập tự Celtic: /));
+    await pressText(/^Thập tự Celtic: /);
 
     expect(new Set(expectedLabels).size).toBe(10);
     expect(getCardLabels()).toEqual(expectedLabels);
@@ -248,7 +244,7 @@ describe("saved reading", () => {
 
     await pressButton("Lưu");
 
-    expect(await readStoredReadings()).toEqual([{ ...SAVED_CAST, note: expectedNote }, SAVED_SPREAD]);
+    expect(await readStoredRecords("reading:")).toEqual([{ ...SAVED_CAST, note: expectedNote }, SAVED_SPREAD]);
   });
 
   test("shows markup and interpolation syntax in a note as text", async () => {
@@ -276,17 +272,17 @@ describe("saved reading", () => {
 
     await pressButton("Hủy");
 
-    expect(await readStoredReadings()).toHaveLength(2);
+    expect(await readStoredRecords("reading:")).toHaveLength(2);
   });
 
   test("deletes the reading after confirmation and returns to the list", async () => {
     await renderWithReadings("/history");
-    await pressElement(screen.getByText(SAVED_CAST.question));
+    await pressText(SAVED_CAST.question);
     await pressButton("Xóa lần xem này");
 
     await pressButton("Xóa");
 
-    expect(await readStoredReadings()).toEqual([SAVED_SPREAD]);
+    expect(await readStoredRecords("reading:")).toEqual([SAVED_SPREAD]);
     expect(screen).toHavePathname("/history");
   });
 

@@ -2,25 +2,20 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { PreviewPager } from "@/dev/preview/PreviewPager";
-import { buildProfile } from "@/tests/support/profiles";
-import { advanceTime, renderApp, seedRecord } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
 import { listRouteUrls } from "@/tests/support/routeUrls";
-import { pressButton, pressElement } from "@/tests/support/userActions";
+import { seedProfile } from "@/tests/support/storage";
+import { openUrl, pressButton, pressText } from "@/tests/support/userActions";
 
 const PARAMETER_NAMES = ["id", "date", "type", "mode"];
 const CRASH_TITLE = "Đã có lỗi xảy ra";
-
-async function openUrl(url) {
-  act(() => router.navigate(url));
-  await advanceTime();
-}
 
 test.each([
   ["a prototype key", ["__proto__"]],
   ["repeated values with an invalid escape", ["%25E0%25A4", "-1"]],
 ])("every route opens with %s for each parameter", async (_, values) => {
   const query = PARAMETER_NAMES.flatMap((name) => values.map((value) => `${name}=${value}`)).join("&");
-  await seedRecord("profile:id-Minh", buildProfile());
+  await seedProfile();
   await renderApp("/lookups");
 
   for (const url of listRouteUrls(values[0])) {
@@ -36,7 +31,7 @@ test.each([
   ["the explanation sheet", "Sinh Khí"],
 ])("%s closes when a link opens another screen", async (_, buttonText) => {
   await renderApp("/");
-  await pressElement(screen.getByText(buttonText));
+  await pressText(buttonText);
   const closeButton = screen.getByLabelText("Đóng");
 
   await openUrl("/settings");

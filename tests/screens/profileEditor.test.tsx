@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildProfile, SAIGON, SAN_JOSE } from "@/tests/support/profiles";
-import { advanceTime, renderApp, restartApp, seedRecord } from "@/tests/support/renderApp";
+import { SAIGON, SAN_JOSE } from "@/tests/support/profiles";
+import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
+import { readStoredRecords, seedProfile } from "@/tests/support/storage";
 import {
   enterTime,
   openField,
   pressButton,
-  pressElement,
+  pressText,
   selectOption,
   setSwitch,
   typeText,
@@ -21,7 +22,7 @@ async function openNewProfile(url = "/profiles") {
 }
 
 async function openStoredProfile(overrides) {
-  await seedRecord("profile:id-Minh", buildProfile(overrides));
+  await seedProfile(overrides);
   await renderApp("/profiles");
   await pressButton("Sửa hồ sơ Minh");
 }
@@ -40,7 +41,7 @@ async function searchCity(query) {
 
 async function chooseCity(cityName) {
   await searchCity(cityName);
-  await pressElement(screen.getByText(cityName));
+  await pressText(cityName);
 }
 
 async function fillNewProfile(url) {
@@ -52,30 +53,25 @@ async function fillNewProfile(url) {
   await enterTime("Giờ sinh", "10:05");
 }
 
-async function readStoredProfiles() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("profile:"));
-  return (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json).data);
-}
-
 describe("saving", () => {
   test("stores the entered fields of a new profile", async () => {
     await fillNewProfile();
 
     await pressButton("Lưu");
 
-    expect(await readStoredProfiles()).toMatchObject([
+    expect(await readStoredRecords("profile:")).toMatchObject([
       { name: "Lan", gender: "female", birthDate: "1970-06-15", birthTime: "10:05", timeUnknown: false, ...SAIGON },
     ]);
   });
 
   test("returns to the list when the new profile reaches the free tier's limit", async () => {
-    await seedRecord("profile:id-Minh", buildProfile());
+    await seedProfile();
     await fillNewProfile();
 
     await pressButton("Lưu");
 
     expect(screen).toHavePathname("/profiles");
-    expect(await readStoredProfiles()).toHaveLength(2);
+    expect(await readStoredRecords("profile:")).toHaveLength(2);
   });
 
   test("stores one profile on a double tap", async () => {
@@ -86,7 +82,7 @@ describe("saving", () => {
     fireEvent.press(saveButton);
     await advanceTime();
 
-    expect(await readStoredProfiles()).toHaveLength(1);
+    expect(await readStoredRecords("profile:")).toHaveLength(1);
   });
 
   test("returns to the list, which shows the change", async () => {
@@ -122,7 +118,7 @@ describe("saving", () => {
 
     await pressButton("Lưu");
 
-    expect(await readStoredProfiles()).toMatchObject([
+    expect(await readStoredRecords("profile:")).toMatchObject([
       { createdAt: "2026-03-01T00:00:00.000Z", updatedAt: expect.stringContaining("2027-01-07") },
     ]);
   });
@@ -144,7 +140,7 @@ describe("saving", () => {
 
     await pressButton("Lưu");
 
-    expect(await readStoredProfiles()).toMatchObject([{ birthTime: null, timeUnknown: true }]);
+    expect(await readStoredRecords("profile:")).toMatchObject([{ birthTime: null, timeUnknown: true }]);
   });
 });
 
@@ -191,7 +187,7 @@ describe("validation", () => {
   });
 
   test.each(["id=__proto__", "id=id-Minh&id=id-Lan"])("reports that no profile matches %s", async (query) => {
-    await seedRecord("profile:id-Minh", buildProfile());
+    await seedProfile();
 
     await renderApp(`/profile-editor?${query}`);
 
@@ -245,7 +241,7 @@ describe("the birth date", () => {
       await pressButton(/29\/1\/1968/, "radio");
       await pressButton("Lưu");
 
-      expect(await readStoredProfiles()).toMatchObject([{ birthDate: "1968-01-29" }]);
+      expect(await readStoredRecords("profile:")).toMatchObject([{ birthDate: "1968-01-29" }]);
     });
   });
 });
@@ -269,7 +265,7 @@ describe("the UTC offset", () => {
     await pressButton("Lưu");
 
     expect(screen.getByText("Hãy chọn một trong hai múi giờ.")).toBeOnTheScreen();
-    expect(await readStoredProfiles()).not.toMatchObject([{ birthTime }]);
+    expect(await readStoredRecords("profile:")).not.toMatchObject([{ birthTime }]);
   });
 
   test.each([
@@ -281,7 +277,7 @@ describe("the UTC offset", () => {
     await pressButton(optionName, "radio");
     await pressButton("Lưu");
 
-    expect(await readStoredProfiles()).toMatchObject([{ utcOffsetOverrideMinutes }]);
+    expect(await readStoredRecords("profile:")).toMatchObject([{ utcOffsetOverrideMinutes }]);
   });
 
   test("can be overridden for a unique time", async () => {
@@ -290,7 +286,7 @@ describe("the UTC offset", () => {
     await selectOption("Múi giờ lúc sinh", 480);
     await pressButton("Lưu");
 
-    expect(await readStoredProfiles()).toMatchObject([{ utcOffsetOverrideMinutes: 480 }]);
+    expect(await readStoredRecords("profile:")).toMatchObject([{ utcOffsetOverrideMinutes: 480 }]);
   });
 });
 

@@ -4,14 +4,9 @@ import { act, screen } from "@testing-library/react-native";
 import { deleteProfile } from "@/stores/profileStore";
 import profileFixture from "@/tests/fixtures/storage/profile.v1.json";
 import { seedPremium } from "@/tests/support/premium";
-import { buildProfile } from "@/tests/support/profiles";
-import { renderApp, seedRecord } from "@/tests/support/renderApp";
-import { openField, pressButton, pressElement, typeText } from "@/tests/support/userActions";
-
-function seedProfile(overrides) {
-  const profile = buildProfile(overrides);
-  return seedRecord(`profile:${profile.id}`, profile);
-}
+import { renderApp } from "@/tests/support/renderApp";
+import { seedProfile } from "@/tests/support/storage";
+import { openField, pressButton, pressText, typeText } from "@/tests/support/userActions";
 
 describe("the profile list", () => {
   test("loads a version 1 record", async () => {
@@ -67,7 +62,7 @@ describe("the profile selector", () => {
     await seedProfile({ name: "Minh" });
     await renderApp("/charts");
     await openField("Hồ sơ");
-    await pressElement(screen.getByText("Minh"));
+    await pressText("Minh");
   });
 
   test("shows the chosen profile", () => {

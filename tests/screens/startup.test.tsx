@@ -3,7 +3,8 @@ import path from "node:path";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { renderApp, seedRecord } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { seedRecord } from "@/tests/support/storage";
 
 /** Returns a list that receives the path of each JSON file in `directory` when it is first evaluated. */
 function recordEvaluatedFiles(directory) {

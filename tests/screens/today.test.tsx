@@ -1,11 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { screen } from "@testing-library/react-native";
 
 import { MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
 import { NativePager } from "@/services/NativePager";
 import { createPagerDriver } from "@/tests/support/pagerActions";
 import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
-import { enterDate, pressElement } from "@/tests/support/userActions";
+import { enterDate, openUrl, pressElement, pressText } from "@/tests/support/userActions";
 
 const DATE_HEADING = /^(Thứ \S+|Chủ Nhật), /;
 const ONE_MINUTE_TO_MIDNIGHT = "2027-01-07T23:59:00+07:00";
@@ -24,11 +23,6 @@ function expectVisibleDate(expectedDate) {
 async function renderPager(url, options) {
   await renderApp(url, { ...options, services: { Pager: NativePager } });
   return createPagerDriver("day-pager");
-}
-
-async function openLink(url) {
-  act(() => router.navigate(url));
-  await advanceTime();
 }
 
 describe("the day page", () => {
@@ -53,7 +47,7 @@ describe("the day page", () => {
     ["7–9", "deities.thanhLong"],
   ])("opens the explanation of %s", async (label, noteKey) => {
     const { t } = await renderApp("/");
-    await pressElement(screen.getByText(label));
+    await pressText(label);
     expect(screen.getByText(t(`almanacNotes:${noteKey}`))).toBeOnTheScreen();
   });
 
@@ -73,7 +67,7 @@ describe("date selection", () => {
 
   test("returns to today in one tap", async () => {
     await renderApp("/day?date=1985-01-21");
-    await pressElement(screen.getByText("Hôm nay"));
+    await pressText("Hôm nay");
     expectVisibleDate("7/1/2027");
   });
 
@@ -88,14 +82,14 @@ describe("date selection", () => {
 
   test("recovers from an invalid parameter", async () => {
     await renderApp("/?date=tomorrow");
-    await pressElement(screen.getByText("Về hôm nay"));
+    await pressText("Về hôm nay");
     expectVisibleDate("7/1/2027");
   });
 
   test("applies the same link again after a swipe", async () => {
     const pager = await renderPager("/?date=2030-05-05");
     await pager.swipePages(1);
-    await openLink("/?date=2030-05-05");
+    await openUrl("/?date=2030-05-05");
     expectVisibleDate("5/5/2030");
   });
 });
@@ -188,7 +182,7 @@ describe("the clock", () => {
 
   test("offers the last supported day for a device date after 2100", async () => {
     await renderApp("/", { now: AFTER_SUPPORTED_RANGE });
-    await pressElement(screen.getByText("Xem ngày 31/12/2100"));
+    await pressText("Xem ngày 31/12/2100");
     expectVisibleDate("31/12/2100");
   });
 

@@ -4,12 +4,19 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { DIAGRAM_SIZE } from "@/components/western/diagramGeometry";
 import { createI18n } from "@/locales/i18n";
-
-import { renderChart } from "../support/charts";
-import { buildProfile } from "../support/profiles";
-import { advanceTime, seedRecord } from "../support/renderApp";
-import { enterDate, enterTime, openField, pressButton, pressElement, selectOption } from "../support/userActions";
-import { MOON_INGRESS_BIRTH, POLAR_BIRTH, STELLIUM_BIRTH } from "../support/westernBirths";
+import { renderChart } from "@/tests/support/charts";
+import { advanceTime } from "@/tests/support/renderApp";
+import { seedProfile } from "@/tests/support/storage";
+import {
+  enterDate,
+  enterTime,
+  openField,
+  pressButton,
+  pressElement,
+  pressText,
+  selectOption,
+} from "@/tests/support/userActions";
+import { MOON_INGRESS_BIRTH, POLAR_BIRTH, STELLIUM_BIRTH } from "@/tests/support/westernBirths";
 
 /** In Hanoi. Aries rises, and holds the Sun and a retrograde Venus in house 12; the Moon is in Taurus. */
 const ARIES_BIRTH = { birthDate: "1993-03-27", birthTime: "06:50" };
@@ -20,11 +27,7 @@ async function renderMode(mode, birth = ARIES_BIRTH) {
 }
 
 async function seedPartner(name, birth = { birthDate: "1990-05-15", birthTime: "10:00" }) {
-  await seedRecord(`profile:id-${name}`, buildProfile({ name, ...birth }));
-}
-
-async function pressText(text) {
-  await pressElement(screen.getByText(text));
+  await seedProfile({ name, ...birth });
 }
 
 /** `xFraction` and `yFraction` are in 0..1 from the top left corner. `releaseChanges` overrides the release event. */

@@ -1,10 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { NativePager } from "@/services/NativePager";
 import { createPagerDriver } from "@/tests/support/pagerActions";
 import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
-import { pressButton, typeText } from "@/tests/support/userActions";
+import { openUrl, pressButton, typeText } from "@/tests/support/userActions";
 
 /** Covers the initial delay and the batches. */
 const PUBLISH_DELAY_MS = 600;
@@ -70,11 +70,6 @@ describe("publishing", () => {
 });
 
 describe("a tap on the widget", () => {
-  async function openLink(url) {
-    act(() => router.navigate(url));
-    await advanceTime();
-  }
-
   function expectCurrentDay() {
     expect(screen).toHavePathname("/");
     expect(screen.getByLabelText("Thứ Năm, 7/1/2027")).toBeOnTheScreen();
@@ -90,7 +85,7 @@ describe("a tap on the widget", () => {
     "returns to the current day from %s",
     async (url) => {
       await renderApp(url);
-      await openLink("/open-today");
+      await openUrl("/open-today");
 
       expectCurrentDay();
     },
@@ -98,24 +93,24 @@ describe("a tap on the widget", () => {
 
   test("returns to the current day from a screen stacked on another tab", async () => {
     await renderApp("/lookups");
-    await openLink("/tarot");
-    await openLink("/open-today");
+    await openUrl("/tarot");
+    await openUrl("/open-today");
 
     expectCurrentDay();
   });
 
   test("resets a swiped day on every tap", async () => {
     await renderApp("/", { services: { Pager: NativePager } });
-    await openLink("/open-today");
+    await openUrl("/open-today");
     await createPagerDriver("day-pager").swipePages(1);
-    await openLink("/open-today");
+    await openUrl("/open-today");
 
     expectCurrentDay();
   });
 
   test("leaves no screen beneath Today", async () => {
     await renderApp("/settings");
-    await openLink("/open-today");
+    await openUrl("/open-today");
 
     expect(router.canDismiss()).toBe(false);
   });
@@ -123,7 +118,7 @@ describe("a tap on the widget", () => {
   test("keeps an unsaved form when the user declines to discard it", async () => {
     await renderApp("/profile-editor");
     await typeText("Tên", "Minh");
-    await openLink("/open-today");
+    await openUrl("/open-today");
     await pressButton("Hủy");
 
     expect(screen.getByDisplayValue("Minh")).toBeOnTheScreen();
@@ -132,7 +127,7 @@ describe("a tap on the widget", () => {
   test("shows the current day once the user discards an unsaved form", async () => {
     await renderApp("/profile-editor");
     await typeText("Tên", "Minh");
-    await openLink("/open-today");
+    await openUrl("/open-today");
     await pressButton("Bỏ thay đổi");
 
     expectCurrentDay();

@@ -5,17 +5,12 @@ import { createFakeStoreModule } from "@/dev/fakes/fakeStoreModule";
 import { buildPremiumRecords } from "@/dev/fakes/premiumRecords";
 import { createStoreBilling } from "@/services/storeBilling";
 
-import { buildProfile } from "./profiles";
-import { advanceTime, renderApp, seedRecord } from "./renderApp";
+import { advanceTime, renderApp } from "./renderApp";
+import { seedRecord } from "./storage";
 
 /** Stores a purchase of `plan` on 2027-01-01, in the app's cache and in the fake store. */
 export async function seedPremium(plan) {
   for (const [key, data] of Object.entries(buildPremiumRecords(plan))) await seedRecord(key, data);
-}
-
-/** Stores one profile for each name. They sort by name, and their ids are `id-<name>`. */
-export async function seedNamedProfiles(...names) {
-  for (const name of names) await seedRecord(`profile:id-${name}`, buildProfile({ name }));
 }
 
 /** Like `renderApp`, but with a network and a fake store in `billingMode`. Also returns the controls of both. */

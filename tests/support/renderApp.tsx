@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
@@ -6,6 +5,7 @@ import { AppState } from "react-native";
 import { createI18n } from "@/locales/i18n";
 import { ServicesContext } from "@/providers/ServicesContext";
 
+import { seedProfile, seedRecord } from "./storage";
 import { createTestServices } from "./testServices";
 import { resetStores } from "./zustandMock";
 
@@ -15,11 +15,6 @@ const DEFAULT_NOW = "2027-01-07T03:00:00Z";
 /** Advances the fake clock, and runs the timers and promises that become due. */
 export async function advanceTime(millis = 0) {
   await act(() => jest.advanceTimersByTimeAsync(millis));
-}
-
-/** Writes a version 1 record, as an earlier launch would have. */
-export async function seedRecord(key, data) {
-  await AsyncStorage.setItem(key, JSON.stringify({ version: 1, data }));
 }
 
 /** Launches the real routes at `url`. Returns `t` for the language, to be called as `t("namespace:key")`. */
@@ -35,6 +30,12 @@ export async function renderApp(url = "/", { now = DEFAULT_NOW, language, servic
   await advanceTime();
   await advanceTime();
   return { t: createI18n(language ?? "vi").t, services: allServices };
+}
+
+/** Like `renderApp`, with `profiles` in storage. Each entry holds overrides for `buildProfile`. */
+export async function renderWithProfiles(url, profiles, options) {
+  for (const profile of profiles) await seedProfile(profile);
+  return renderApp(url, options);
 }
 
 /** Discards everything in memory and launches again on the same storage. */

@@ -1,14 +1,25 @@
 import { Picker } from "@react-native-picker/picker";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import { advanceTime } from "./renderApp";
 
 const DONE_LABEL = /^(Xong|Done|完成)$/;
 
+/** Navigates the running app to `url`, as a deep link does. */
+export async function openUrl(url) {
+  act(() => router.navigate(url));
+  await advanceTime();
+}
+
 export async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime();
+}
+
+export async function pressText(text) {
+  await pressElement(screen.getByText(text));
 }
 
 /** Presses the last control named `name`, which is the one in the topmost sheet if several match. */
