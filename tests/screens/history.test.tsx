@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { QUESTION_LABEL } from "@/tests/support/divination";
 import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
 import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
 import { readStoredRecords, seedRecord } from "@/tests/support/storage";
 import { pressButton, pressElement, pressText, typeText } from "@/tests/support/userActions";
 
-const QUESTION_LABEL = "Câu hỏi (không bắt buộc)";
 const NOTE_LABEL = "Ghi chú (không bắt buộc)";
 const CAST_URL = `/history/${SAVED_CAST.id}`;
 

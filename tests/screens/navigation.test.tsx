@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { PreviewPager } from "@/dev/preview/PreviewPager";
+import { mockListLayout } from "@/tests/support/listLayout";
 import { renderApp } from "@/tests/support/renderApp";
 import { listRouteUrls } from "@/tests/support/routeUrls";
 import { seedProfile } from "@/tests/support/storage";
@@ -99,5 +100,32 @@ describe("a render error", () => {
     Pager.mockImplementation(PreviewPager);
     await pressButton("Thử lại");
     expect(screen.getByText("30/11")).toBeOnTheScreen();
+  });
+});
+
+describe("the Lookups tab", () => {
+  beforeAll(mockListLayout);
+
+  test.each([
+    ["Chọn ngày tốt", "/day-finder"],
+    ["Tuổi xây nhà", "/house-building"],
+    ["Tuổi vợ chồng", "/compatibility"],
+    ["Hướng nhà", "/eight-mansions"],
+    ["Nạp âm", "/na-yin"],
+    ["Sao hạn", "/yearly-star"],
+    ["Kinh Dịch", "/iching"],
+    ["Tarot", "/tarot"],
+    ["Thần số học", "/numerology"],
+    ["Giải mộng", "/dreams"],
+  ])("opens %s at %s", async (title, pathname) => {
+    await renderApp("/lookups");
+    await pressText(title);
+    expect(screen).toHaveSegments([pathname.slice(1)]);
+  });
+
+  test("opens the history from the header", async () => {
+    await renderApp("/lookups");
+    await pressButton("Lịch sử");
+    expect(screen).toHaveSegments(["history"]);
   });
 });

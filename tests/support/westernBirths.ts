@@ -1,5 +1,8 @@
 import { SAIGON } from "./profiles";
 
+/** In Hanoi. Aries rises, and holds the Sun and a retrograde Venus in house 12; the Moon is in Taurus. */
+export const ARIES_BIRTH = { birthDate: "1993-03-27", birthTime: "06:50" };
+
 /** The Sun to Saturn lie within 17° in Aquarius. */
 export const STELLIUM_BIRTH = { ...SAIGON, birthDate: "1962-02-05", birthTime: "08:10" };
 

@@ -1,0 +1,179 @@
+/** Expected positions and orbs are from astronomy-engine 2.1.19. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, within } from "@testing-library/react-native";
+
+import { createI18n } from "@/locales/i18n";
+import { enterTime, pressElement, pressText } from "@/tests/support/userActions";
+import { MOON_INGRESS_BIRTH, POLAR_BIRTH, STELLIUM_BIRTH } from "@/tests/support/westernBirths";
+import {
+  getSelectedPlanet,
+  readHighlightedPairs,
+  renderWesternChart,
+  touchDiagram,
+  touchPlanet,
+} from "@/tests/support/westernCharts";
+
+const CACHE_KEY = "chartCache:id-Minh:natal";
+
+function readMarkerPositions() {
+  return screen.getAllByTestId(/^marker:/).map(({ props }) => [props.testID, props.cx, props.cy]);
+}
+
+describe("the natal chart", () => {
+  test("is shown for an unknown mode parameter", async () => {
+    await renderWesternChart("constructor");
+
+    expect(screen.getByText("Theo cung")).toBeOnTheScreen();
+  });
+
+  test("names the Sun, Moon and rising signs", async () => {
+    await renderWesternChart("natal");
+
+    expect(screen.getByLabelText("Mặt Trời: Bạch Dương")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Mặt Trăng: Kim Ngưu")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Cung mọc: Bạch Dương")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Theo cung", "planetsInSigns.moon.taurus"],
+    ["Theo nhà", "planetsInHouses.venus.house12"],
+    ["Góc chiếu", "aspects.moon-mars.harmonious"],
+  ])("the tab %s shows the reading %s", async (tabLabel, readingKey) => {
+    const { t } = await renderWesternChart("natal");
+
+    await pressElement(within(screen.getByLabelText("Phần luận giải")).getByText(tabLabel));
+
+    expect(screen.getByText(t(`westernReadings:${readingKey}`))).toBeOnTheScreen();
+  });
+
+  test("a placement row opens the planet's house reading", async () => {
+    const { t } = await renderWesternChart("natal");
+
+    await pressText("Nhà 12 · Nghịch hành");
+
+    expect(screen.getByText(t("westernReadings:planetsInHouses.venus.house12"), { exact: false })).toBeOnTheScreen();
+  });
+
+  test("the grid cell in Saturn's column and Pluto's row opens their reading", async () => {
+    const { t } = await renderWesternChart("natal");
+    await pressElement(screen.getAllByText("Góc chiếu")[0]);
+
+    await touchDiagram(t("western:aspects.gridLabel"), 0.65, 0.95);
+
+    const sheet = within(screen.getByLabelText("Sao Thổ vuông Sao Diêm Vương"));
+    expect(sheet.getByText(t("westernReadings:aspects.saturn-pluto.tense"))).toBeOnTheScreen();
+  });
+
+  test("names Porphyry for a polar birth", async () => {
+    const { t } = await renderWesternChart("natal", POLAR_BIRTH);
+
+    expect(screen.getByText(t("western:porphyryNote"))).toBeOnTheScreen();
+  });
+
+  test("a glossary term opens its explanation", async () => {
+    const { t } = await renderWesternChart("natal");
+
+    await pressText("Hệ Placidus");
+
+    expect(screen.getByText(t("westernReadings:concepts.placidus"))).toBeOnTheScreen();
+  });
+});
+
+describe("tapping a planet", () => {
+  test("highlights only its aspects", async () => {
+    await renderWesternChart("natal");
+
+    await touchPlanet("inner:sun");
+
+    expect(readHighlightedPairs()).toEqual(["sun-jupiter", "sun-venus"]);
+  });
+
+  test("opens its text, also inside a stellium", async () => {
+    const { t } = await renderWesternChart("natal", STELLIUM_BIRTH);
+
+    await touchPlanet("inner:mercury");
+
+    const expectedReading = t("westernReadings:planetsInSigns.mercury.aquarius");
+    expect(getSelectedPlanet().getByText(expectedReading, { exact: false })).toBeOnTheScreen();
+  });
+
+  test("a second time clears the selection", async () => {
+    await renderWesternChart("natal");
+    await touchPlanet("inner:sun");
+
+    await touchPlanet("inner:sun");
+
+    expect(screen.queryByTestId("selected-planet")).toBeNull();
+  });
+
+  test("does not render the marker underlay again", async () => {
+    await renderWesternChart("natal");
+    const { props } = screen.getByTestId("marker:inner:moon");
+
+    await touchPlanet("inner:sun");
+
+    expect(screen.getByTestId("marker:inner:moon").props).toBe(props);
+  });
+});
+
+test("a drag that starts on a planet selects nothing", async () => {
+  await renderWesternChart("natal");
+
+  await touchPlanet("inner:sun", { pageX: 80 });
+
+  expect(screen.queryByTestId("selected-planet")).toBeNull();
+});
+
+describe("the natal chart cache", () => {
+  test("switching to zh translates the reading and changes no position", async () => {
+    await renderWesternChart("natal");
+    const positions = readMarkerPositions();
+    const cacheRecord = await AsyncStorage.getItem(CACHE_KEY);
+
+    await pressText("Hồ sơ");
+    await pressElement(screen.getByLabelText("Cài đặt"));
+    await pressText("中文");
+    await pressElement(screen.getByLabelText("返回"));
+    await pressText("命盘");
+
+    expect(screen.getByText(createI18n("zh").t("westernReadings:planetsInSigns.sun.aries"))).toBeOnTheScreen();
+    expect(readMarkerPositions()).toEqual(positions);
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(cacheRecord);
+  });
+
+  test("editing the birth time recomputes the chart and replaces the entry", async () => {
+    await renderWesternChart("natal");
+
+    await pressText("Hồ sơ");
+    await pressElement(screen.getByLabelText("Sửa hồ sơ Minh"));
+    await enterTime("Giờ sinh", "08:00");
+    await pressText("Lưu");
+    await pressText("Lá số");
+
+    const { data } = JSON.parse(await AsyncStorage.getItem(CACHE_KEY));
+    expect(JSON.parse(data.json).utcMillis).toBe(Date.parse("1993-03-27T01:00:00Z"));
+    expect(screen.getByLabelText("Cung mọc: Kim Ngưu")).toBeOnTheScreen();
+  });
+});
+
+describe("an unknown birth time", () => {
+  test("replaces the houses with a note", async () => {
+    const { t } = await renderWesternChart("natal", MOON_INGRESS_BIRTH);
+
+    expect(screen.getByText(t("western:natal.missingTime", { name: "Minh" }))).toBeOnTheScreen();
+    expect(screen.queryAllByText(/Nhà \d/)).toEqual([]);
+  });
+
+  test("warns when the Moon changes sign that day", async () => {
+    await renderWesternChart("natal", MOON_INGRESS_BIRTH);
+
+    expect(screen.getByText(/Mặt Trăng chuyển từ Bạch Dương sang Kim Ngưu lúc 18:23/)).toBeOnTheScreen();
+  });
+
+  test("gives the readings of both possible Moon signs", async () => {
+    const { t } = await renderWesternChart("natal", MOON_INGRESS_BIRTH);
+
+    expect(screen.getByText(t("westernReadings:planetsInSigns.moon.aries"))).toBeOnTheScreen();
+    expect(screen.getByText(t("westernReadings:planetsInSigns.moon.taurus"))).toBeOnTheScreen();
+  });
+});
