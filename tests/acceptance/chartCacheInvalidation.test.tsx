@@ -1,9 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
 
-import { getPalaceCell, renderChart } from "@/tests/support/charts";
+import { editBirthTime, getPalaceCell, renderChart } from "@/tests/support/charts";
 import { SAIGON } from "@/tests/support/profiles";
-import { enterTime, pressElement, pressText } from "@/tests/support/userActions";
+import { pressText } from "@/tests/support/userActions";
 
 async function readCacheEntry(type) {
   return JSON.parse(await AsyncStorage.getItem(`chartCache:id-Minh:${type}`))?.data;
@@ -15,11 +14,7 @@ test("check 11: editing the birth time recomputes the charts and removes the old
   expect(await readCacheEntry("bazi")).toBeDefined();
   expect(JSON.parse((await readCacheEntry("ziwei")).json)).toMatchObject({ lifePalace: 1 });
 
-  await pressText("Hồ sơ");
-  await pressElement(screen.getByLabelText("Sửa hồ sơ Minh"));
-  await enterTime("Giờ sinh", "09:30");
-  await pressText("Lưu");
-  await pressText("Lá số");
+  await editBirthTime("09:30");
 
   expect(getPalaceCell("Mệnh")).toHaveAccessibleName(/Mậu Dần/);
   expect(await readCacheEntry("bazi")).toBeUndefined();

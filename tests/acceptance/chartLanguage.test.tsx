@@ -5,8 +5,7 @@ import { BRANCH_IDS } from "@/lib/calendar/stemBranch";
 import { PALACE_IDS } from "@/lib/ziwei/palaces";
 import { MAJOR_STAR_IDS } from "@/lib/ziwei/stars";
 import { createI18n } from "@/locales/i18n";
-import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "@/tests/support/charts";
-import { pressElement, pressText } from "@/tests/support/userActions";
+import { getPalaceCell, REFERENCE_BIRTH, renderChart, switchChartToChinese } from "@/tests/support/charts";
 
 const CACHE_KEY = "chartCache:id-Minh:ziwei";
 
@@ -27,11 +26,7 @@ test("check 5: switching to zh translates the chart reading and changes no posit
   const cachedChart = await AsyncStorage.getItem(CACHE_KEY);
   expect(positions[0]).toEqual({ branchId: "dragon", starIds: ["thamLang"] });
 
-  await pressText("Hồ sơ");
-  await pressElement(screen.getByLabelText("Cài đặt"));
-  await pressText("中文");
-  await pressElement(screen.getByLabelText("返回"));
-  await pressText("命盘");
+  await switchChartToChinese();
 
   const translateToChinese = createI18n("zh").t;
   expect(screen.getByText(translateToChinese("ziweiReadings:majorStars.thatSat.career"))).toBeOnTheScreen();

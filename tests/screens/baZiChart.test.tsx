@@ -8,17 +8,27 @@ describe("the BaZi chart", () => {
   /** Đinh Tỵ, Kỷ Dậu, Quý Mùi, Nhâm Tuất: the worked example of china-testing/bazi. */
   const PUBLISHED_BIRTH = { birthDate: "1977-09-23", birthTime: "19:30" };
 
-  test("shows the sum behind the day master's strength", async () => {
-    const { t } = await renderChart("bazi", PUBLISHED_BIRTH);
+  test("shows the calculation of the day master's strength", async () => {
+    await renderChart("bazi", PUBLISHED_BIRTH);
 
     expect(screen.getByText("Thủy 10 + Kim 19 = 29 trên 60 điểm")).toBeOnTheScreen();
+  });
+
+  test("shows the reading of a weak day master", async () => {
+    const { t } = await renderChart("bazi", PUBLISHED_BIRTH);
+
     expect(screen.getByText(t("baziReadings:dayMasters.quy.weak"))).toBeOnTheScreen();
   });
 
-  test("reads the dominant and the lacking element", async () => {
+  test("shows the reading of the dominant element", async () => {
     const { t } = await renderChart("bazi", PUBLISHED_BIRTH);
 
     expect(screen.getByText(t("baziReadings:elements.metal.dominant"))).toBeOnTheScreen();
+  });
+
+  test("shows the reading of the lacking element", async () => {
+    const { t } = await renderChart("bazi", PUBLISHED_BIRTH);
+
     expect(screen.getByText(t("baziReadings:elements.wood.lacking"))).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
+import { createI18n } from "@/locales/i18n";
 import { mockListLayout } from "@/tests/support/listLayout";
 import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
 import { pressText, typeText } from "@/tests/support/userActions";
@@ -91,11 +92,19 @@ describe("region", () => {
     expect(screen.getByText("Rắn bò vô nhà")).toBeOnTheScreen();
   });
 
-  test("stays unchanged and shows an error when the write fails", async () => {
-    const { t } = await renderApp("/dreams");
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
-    await pressText("Miền Nam");
-    expect(screen.getByText(t("storage.writeFailed"))).toBeOnTheScreen();
-    expect(screen.getByText("Rắn bò vào nhà")).toBeOnTheScreen();
+  describe("when the write fails", () => {
+    beforeEach(async () => {
+      await renderApp("/dreams");
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+      await pressText("Miền Nam");
+    });
+
+    test("shows an error", () => {
+      expect(screen.getByText(createI18n("vi").t("storage.writeFailed"))).toBeOnTheScreen();
+    });
+
+    test("keeps the previous region", () => {
+      expect(screen.getByText("Rắn bò vào nhà")).toBeOnTheScreen();
+    });
   });
 });

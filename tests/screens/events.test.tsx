@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 
 import { renderWithEvents, STORED_EVENT } from "@/tests/support/eventScreens";
 import { renderApp, restartApp } from "@/tests/support/renderApp";
+import { readStoredRecords } from "@/tests/support/storage";
 import { pressButton, pressText, selectOption, typeText } from "@/tests/support/userActions";
 
 async function openStoredEvent() {
@@ -13,7 +14,7 @@ async function openStoredEvent() {
 describe("the event editor", () => {
   test("adds an event that is still listed after a restart", async () => {
     await renderApp("/event-editor");
-    await typeText("Tên sự kiện", "  Sinh nhật   mẹ ".normalize("NFD"));
+    await typeText("Tên sự kiện", "Sinh nhật mẹ");
     await pressButton("Sinh nhật âm", "radio");
     await selectOption("Ngày âm", 30);
     await selectOption("Tháng âm", 12);
@@ -22,6 +23,13 @@ describe("the event editor", () => {
     expect(screen.getByTestId("event-row")).toHaveTextContent(
       /Sinh nhật mẹ.*Sinh nhật âm · 30\/12 âm lịch.*5\/2\/2027/,
     );
+  });
+
+  test("normalizes the whitespace and the Unicode form of the title", async () => {
+    await renderApp("/event-editor");
+    await typeText("Tên sự kiện", "  Sinh nhật   mẹ ".normalize("NFD"));
+    await pressButton("Lưu");
+    expect(await readStoredRecords("lunarEvent:")).toMatchObject([{ title: "Sinh nhật mẹ" }]);
   });
 
   test("shows an edit in the list", async () => {

@@ -18,9 +18,13 @@ async function readStoredName(profileId) {
 describe("at the profile limit", () => {
   beforeEach(() => seedNamedProfiles("An", "Bình"));
 
-  test("a deep link to the new profile editor opens Premium, which gives the reason", async () => {
+  test("a deep link to the new profile editor opens Premium", async () => {
     await renderApp("/profile-editor", ENGLISH);
     expect(screen).toHavePathname("/premium");
+  });
+
+  test("the Premium screen states the limit after that redirect", async () => {
+    await renderApp("/profile-editor", ENGLISH);
     expect(screen.getByText("You have used your 2 free profiles.")).toBeOnTheScreen();
   });
 
@@ -46,9 +50,13 @@ describe("at the profile limit", () => {
 describe("over the profile limit", () => {
   beforeEach(() => seedNamedProfiles("An", "Bình", "Chi"));
 
-  test("the list marks and explains the extra profile", async () => {
+  test("the list marks the extra profile as view-only", async () => {
     await renderApp("/profiles", ENGLISH);
     expect(screen.getByLabelText(/view only/)).toHaveAccessibleName("Chi: view only");
+  });
+
+  test("the list explains the limit", async () => {
+    await renderApp("/profiles", ENGLISH);
     expect(screen.getByText(LIMIT_EXPLANATION)).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createI18n } from "@/locales/i18n";
 import { QUESTION_LABEL } from "@/tests/support/divination";
 import { SAVED_CAST, SAVED_SPREAD } from "@/tests/support/readings";
 import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
@@ -143,15 +144,21 @@ describe("saving", () => {
     expect(await readStoredRecords("reading:")).toEqual([]);
   });
 
-  test("keeps the note and reports a failed write", async () => {
-    const { t } = await openSaveSheet();
-    await typeText(NOTE_LABEL, "Xem lại sau Tết");
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+  describe("when the write fails", () => {
+    beforeEach(async () => {
+      await openSaveSheet();
+      await typeText(NOTE_LABEL, "Xem lại sau Tết");
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+      await pressButton("Lưu");
+    });
 
-    await pressButton("Lưu");
+    test("shows an error", () => {
+      expect(screen.getByText(createI18n("vi").t("storage.writeFailed"))).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(t("storage.writeFailed"))).toBeOnTheScreen();
-    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Xem lại sau Tết");
+    test("keeps the typed note", () => {
+      expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Xem lại sau Tết");
+    });
   });
 
   test("reopens a spread with the same cards and orientations after a restart", async () => {
@@ -275,15 +282,21 @@ describe("saved reading", () => {
     expect(await readStoredRecords("reading:")).toHaveLength(2);
   });
 
-  test("deletes the reading after confirmation and returns to the list", async () => {
-    await renderWithReadings("/history");
-    await pressText(SAVED_CAST.question);
-    await pressButton("Xóa lần xem này");
+  describe("when the deletion is confirmed", () => {
+    beforeEach(async () => {
+      await renderWithReadings("/history");
+      await pressText(SAVED_CAST.question);
+      await pressButton("Xóa lần xem này");
+      await pressButton("Xóa");
+    });
 
-    await pressButton("Xóa");
+    test("removes the record", async () => {
+      expect(await readStoredRecords("reading:")).toEqual([SAVED_SPREAD]);
+    });
 
-    expect(await readStoredRecords("reading:")).toEqual([SAVED_SPREAD]);
-    expect(screen).toHavePathname("/history");
+    test("returns to the list", () => {
+      expect(screen).toHavePathname("/history");
+    });
   });
 
   test("reports an unknown id", async () => {

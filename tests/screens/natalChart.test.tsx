@@ -3,7 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, within } from "@testing-library/react-native";
 
 import { createI18n } from "@/locales/i18n";
-import { enterTime, pressElement, pressText } from "@/tests/support/userActions";
+import { editBirthTime, switchChartToChinese } from "@/tests/support/charts";
+import { pressElement, pressText } from "@/tests/support/userActions";
 import { MOON_INGRESS_BIRTH, POLAR_BIRTH, STELLIUM_BIRTH } from "@/tests/support/westernBirths";
 import {
   getSelectedPlanet,
@@ -124,35 +125,46 @@ test("a drag that starts on a planet selects nothing", async () => {
   expect(screen.queryByTestId("selected-planet")).toBeNull();
 });
 
-describe("the natal chart cache", () => {
-  test("switching to zh translates the reading and changes no position", async () => {
-    await renderWesternChart("natal");
-    const positions = readMarkerPositions();
-    const cacheRecord = await AsyncStorage.getItem(CACHE_KEY);
+describe("switching the language to zh", () => {
+  beforeEach(() => renderWesternChart("natal"));
 
-    await pressText("Hồ sơ");
-    await pressElement(screen.getByLabelText("Cài đặt"));
-    await pressText("中文");
-    await pressElement(screen.getByLabelText("返回"));
-    await pressText("命盘");
+  test("translates the reading", async () => {
+    await switchChartToChinese();
 
     expect(screen.getByText(createI18n("zh").t("westernReadings:planetsInSigns.sun.aries"))).toBeOnTheScreen();
-    expect(readMarkerPositions()).toEqual(positions);
-    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(cacheRecord);
   });
 
-  test("editing the birth time recomputes the chart and replaces the entry", async () => {
+  test("changes no marker position", async () => {
+    const expectedPositions = readMarkerPositions();
+
+    await switchChartToChinese();
+
+    expect(readMarkerPositions()).toEqual(expectedPositions);
+  });
+
+  test("keeps the cache entry", async () => {
+    const expectedRecord = await AsyncStorage.getItem(CACHE_KEY);
+
+    await switchChartToChinese();
+
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(expectedRecord);
+  });
+});
+
+describe("editing the birth time", () => {
+  beforeEach(async () => {
     await renderWesternChart("natal");
+    await editBirthTime("08:00");
+  });
 
-    await pressText("Hồ sơ");
-    await pressElement(screen.getByLabelText("Sửa hồ sơ Minh"));
-    await enterTime("Giờ sinh", "08:00");
-    await pressText("Lưu");
-    await pressText("Lá số");
-
-    const { data } = JSON.parse(await AsyncStorage.getItem(CACHE_KEY));
-    expect(JSON.parse(data.json).utcMillis).toBe(Date.parse("1993-03-27T01:00:00Z"));
+  test("recomputes the chart", () => {
     expect(screen.getByLabelText("Cung mọc: Kim Ngưu")).toBeOnTheScreen();
+  });
+
+  test("replaces the cache entry", async () => {
+    const { data } = JSON.parse(await AsyncStorage.getItem(CACHE_KEY));
+
+    expect(JSON.parse(data.json).utcMillis).toBe(Date.parse("1993-03-27T01:00:00Z"));
   });
 });
 

@@ -29,10 +29,9 @@ describe("name numbers", () => {
     expect(screen.getByText("8 + 2 + 11 = 21")).toBeOnTheScreen();
   });
 
-  test("are replaced by a reason, beside the date numbers, when the name has no Latin letter", async () => {
+  test("are replaced by a notice when the name has no Latin letter", async () => {
     const { t } = await renderNumerology({ name: "王小明" }, { language: "zh" });
     expect(screen.getByText(t("numerology:notices.noLatinLetters"))).toBeOnTheScreen();
-    expect(screen.getByLabelText("主导数: 3")).toBeOnTheScreen();
   });
 
   test("are replaced by a field error when the name exceeds 100 characters", async () => {
@@ -48,6 +47,11 @@ describe("date numbers", () => {
     await renderApp("/numerology");
     await enterDate(DATE_LABEL, "1980-01-03");
     expect(screen.getByLabelText("Số chủ đạo: 22/4")).toBeOnTheScreen();
+  });
+
+  test("are shown when the name has no Latin letter", async () => {
+    await renderNumerology({ name: "王小明" }, { language: "zh" });
+    expect(screen.getByLabelText("主导数: 3")).toBeOnTheScreen();
   });
 
   test("include the life path when it differs from the ruling number", async () => {

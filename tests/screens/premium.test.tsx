@@ -145,10 +145,15 @@ describe("a purchase", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/did not go through/);
   });
 
-  test("that is pending says so and leaves the button enabled", async () => {
+  test("that is pending shows a notice", async () => {
     await openPremiumFromSettings("pending");
     await pressButton("Subscribe yearly");
     expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+  });
+
+  test("that is pending leaves the button enabled", async () => {
+    await openPremiumFromSettings("pending");
+    await pressButton("Subscribe yearly");
     expect(screen.getByRole("button", { name: "Subscribe yearly" })).toBeEnabled();
   });
 
@@ -199,14 +204,22 @@ describe("with Premium", () => {
 });
 
 describe("restore", () => {
-  test("recovers and reports a purchase that is missing from the cache", async () => {
-    await seedPremium("lifetime");
-    await AsyncStorage.removeItem("entitlement");
-    const { storeModule } = await renderOnlineApp("/settings", { ...ENGLISH, billingMode: "fail" });
-    storeModule.setMode("succeed");
-    await pressButton("Restore purchases");
-    expect(screen.getByText("Premium has been restored.")).toBeOnTheScreen();
-    expect(getPlanRow()).toHaveTextContent(/Lifetime/);
+  describe("with a purchase that is missing from the cache", () => {
+    beforeEach(async () => {
+      await seedPremium("lifetime");
+      await AsyncStorage.removeItem("entitlement");
+      const { storeModule } = await renderOnlineApp("/settings", { ...ENGLISH, billingMode: "fail" });
+      storeModule.setMode("succeed");
+      await pressButton("Restore purchases");
+    });
+
+    test("reports success", () => {
+      expect(screen.getByText("Premium has been restored.")).toBeOnTheScreen();
+    });
+
+    test("activates the plan", () => {
+      expect(getPlanRow()).toHaveTextContent(/Lifetime/);
+    });
   });
 
   test("reports an account without a purchase", async () => {

@@ -123,15 +123,21 @@ describe("saving", () => {
     ]);
   });
 
-  test("keeps the form and shows an error when the write fails", async () => {
-    await openStoredProfile();
-    await typeText("Tên", "Minh Quân");
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+  describe("when the write fails", () => {
+    beforeEach(async () => {
+      await openStoredProfile();
+      await typeText("Tên", "Minh Quân");
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+      await pressButton("Lưu");
+    });
 
-    await pressButton("Lưu");
+    test("shows an error", () => {
+      expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Tên")).toHaveDisplayValue("Minh Quân");
+    test("keeps the typed name", () => {
+      expect(screen.getByLabelText("Tên")).toHaveDisplayValue("Minh Quân");
+    });
   });
 
   test("stores no birthTime when the time is unknown", async () => {

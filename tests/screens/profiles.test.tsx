@@ -117,12 +117,18 @@ describe("deleting a profile", () => {
     expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
   });
 
-  test("keeps the profile and shows an error when the storage fails", async () => {
-    AsyncStorage.removeItem.mockRejectedValueOnce(new Error("database is locked"));
+  describe("when the removal fails", () => {
+    beforeEach(async () => {
+      AsyncStorage.removeItem.mockRejectedValueOnce(new Error("database is locked"));
+      await pressButton("Xóa");
+    });
 
-    await pressButton("Xóa");
+    test("shows an error", () => {
+      expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/^Chưa lưu được thay đổi/)).toBeOnTheScreen();
-    expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
+    test("keeps the profile", async () => {
+      expect(await AsyncStorage.getAllKeys()).toContain("profile:id-Minh");
+    });
   });
 });

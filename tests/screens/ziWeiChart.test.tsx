@@ -106,11 +106,16 @@ describe("the Zi Wei chart", () => {
     expect(screen.getByText(t("ziweiReadings:concepts.bureau"))).toBeOnTheScreen();
   });
 
-  test("states the adjusted time and the conventions that affect the chart", async () => {
+  test("shows the birth time adjusted to UTC+7", async () => {
     const { t } = await renderChart("ziwei", { ...SAIGON, birthDate: "1970-06-15", birthTime: "09:30" });
 
     expect(screen.getAllByText("08:30, 15/6/1970 (UTC+7)")).toHaveLength(2);
     expect(screen.getByText(t("charts:conventions.vietnamTime", { recordedTime: "09:30" }))).toBeOnTheScreen();
+  });
+
+  test("states the transformation convention for a Canh birth year", async () => {
+    const { t } = await renderChart("ziwei", { ...SAIGON, birthDate: "1970-06-15", birthTime: "09:30" });
+
     expect(screen.getByText(t("ziwei:conventions.canhTransformations"))).toBeOnTheScreen();
   });
 
