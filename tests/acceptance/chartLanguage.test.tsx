@@ -22,14 +22,14 @@ function readPositions(t) {
 
 test("check 5: switching to zh translates the chart reading and changes no position", async () => {
   const { t } = await renderChart("ziwei", REFERENCE_BIRTH);
-  const positions = readPositions(t);
+  const expectedPositions = readPositions(t);
   const cachedChart = await AsyncStorage.getItem(CACHE_KEY);
-  expect(positions[0]).toEqual({ branchId: "dragon", starIds: ["thamLang"] });
+  expect(expectedPositions[0]).toEqual({ branchId: "dragon", starIds: ["thamLang"] });
 
   await switchChartToChinese();
 
   const translateToChinese = createI18n("zh").t;
   expect(screen.getByText(translateToChinese("ziweiReadings:majorStars.thatSat.career"))).toBeOnTheScreen();
-  expect(readPositions(translateToChinese)).toEqual(positions);
+  expect(readPositions(translateToChinese)).toEqual(expectedPositions);
   expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(cachedChart);
 });

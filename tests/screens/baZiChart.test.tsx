@@ -48,7 +48,7 @@ describe("the BaZi chart", () => {
     expect(selectedPillar).toHaveTextContent(/Giáp.*Thìn.*Hiện tại/);
   });
 
-  test("reads a pressed luck pillar", async () => {
+  test("shows the reading of a pressed luck pillar", async () => {
     await renderChart("bazi", PUBLISHED_BIRTH);
 
     await pressText("5 tuổi");
@@ -65,7 +65,7 @@ describe("the BaZi chart", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("states above the pillars that the birth time was adjusted", async () => {
+  test("states that the birth time was adjusted", async () => {
     await renderChart("bazi", { ...SAIGON, birthDate: "1970-06-15", birthTime: "09:30" });
 
     expect(screen.getByText("Giờ sinh 09:30 được quy về 08:30")).toBeOnTheScreen();

@@ -29,7 +29,7 @@ describe("the month calendar", () => {
     expect(screen.getByLabelText("Thứ Ba, 19/1/2027, âm lịch 12, Ngày bình thường, Giỗ ông nội")).toBeOnTheScreen();
   });
 
-  test("lists the month's occasions, with a countdown for those to come", async () => {
+  test("lists the month's occasions, with a countdown for future ones", async () => {
     await renderApp("/calendar");
     expect(screen.getAllByText(/\d âm lịch/).map((text) => text.props.children)).toEqual([
       "24/11 âm lịch",

@@ -59,7 +59,7 @@ describe("the Charts tab", () => {
   });
 });
 
-describe("on a short screen, the button to the selected reading", () => {
+describe("the scroll-to-reading button in a short viewport", () => {
   const BUTTON_LABEL = "Đọc: Cung Mệnh";
 
   async function selectLifePalace() {

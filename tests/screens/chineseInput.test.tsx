@@ -10,6 +10,6 @@ test("orders the birth date inputs as year, month and day", () => {
   expect(labels).toEqual(["年", "月", "日"]);
 });
 
-test("sets a text input in the bundled Chinese font", () => {
+test("renders a text input in the bundled Chinese font", () => {
   expect(screen.getByLabelText("年")).toHaveProp("className", expect.stringContaining("font-chinese"));
 });

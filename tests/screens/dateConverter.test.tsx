@@ -38,12 +38,12 @@ describe("the date converter", () => {
     expect(screen.getByLabelText("Dương lịch: 5/2/2027")).toBeOnTheScreen();
   });
 
-  test("gives the South's date for Tết 1968, which came a day later there", async () => {
+  test("shows the South's historical lunar date for the North's Tết 1968", async () => {
     await enterDate("Dương lịch", "1968-01-29");
     expect(screen.getByText(/ghi ngày này là 30\/12 năm Đinh Mùi/)).toBeOnTheScreen();
   });
 
-  test("starts an event on the converted lunar day and month", async () => {
+  test("prefills a new event with the converted lunar day and month", async () => {
     await enterDate("Dương lịch", "2028-06-02");
     await pressButton("Lưu làm ngày giỗ, sự kiện");
     expect(screen.getByText("Thứ Hai, 14/6/2027")).toBeOnTheScreen();

@@ -37,7 +37,7 @@ describe("the day finder", () => {
     expect(screen.getByText("Có 1 ngày phù hợp")).toBeOnTheScreen();
   });
 
-  test("starts at the last supported day for a device date after 2100", async () => {
+  test("defaults to the last supported day for a device date after 2100", async () => {
     await renderApp("/day-finder", { now: "2150-06-01T10:00:00+07:00" });
     expect(screen.getByLabelText("Từ ngày: 31/12/2100")).toBeOnTheScreen();
   });

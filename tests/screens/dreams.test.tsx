@@ -23,7 +23,7 @@ describe("browsing", () => {
     expect(headings.slice(1, 4)).toEqual(["Rắn và trăn", "Rắn", "Rắn bò vào nhà"]);
   });
 
-  test("narrows the list to the selected category", async () => {
+  test("filters the list by the selected category", async () => {
     await renderApp("/dreams");
     await pressText("Ăn uống");
     expect(screen.getByText("Cơm rang")).toBeOnTheScreen();
@@ -32,7 +32,7 @@ describe("browsing", () => {
 });
 
 describe("searching", () => {
-  test("searches only after the query stops changing", async () => {
+  test("debounces the query", async () => {
     await renderApp("/dreams");
     await typeText(SEARCH_LABEL, "dam");
     await advanceTime(SEARCH_DEBOUNCE_MS - 1);

@@ -74,7 +74,7 @@ describe("the event editor", () => {
     });
   });
 
-  test("asks before discarding typed text", async () => {
+  test("requests confirmation before discarding typed text", async () => {
     await renderApp("/event-editor");
     await typeText("Tên sự kiện", "Giỗ bà nội");
     await pressButton("Quay lại");

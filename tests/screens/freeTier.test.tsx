@@ -23,12 +23,12 @@ describe("at the profile limit", () => {
     expect(screen).toHavePathname("/premium");
   });
 
-  test("the Premium screen states the limit after that redirect", async () => {
+  test("Premium states the limit after a redirect from the new profile editor", async () => {
     await renderApp("/profile-editor", ENGLISH);
     expect(screen.getByText("You have used your 2 free profiles.")).toBeOnTheScreen();
   });
 
-  test("the same deep link opens the editor with Premium", async () => {
+  test("a deep link to the new profile editor opens the form for a subscriber", async () => {
     await seedPremium();
     await renderApp("/profile-editor", ENGLISH);
     expect(screen.getByLabelText("Name")).toBeOnTheScreen();
@@ -125,18 +125,18 @@ describe("the ad banner", () => {
     expect(screen.queryByTestId("ad-banner")).toBeNull();
   });
 
-  test("disappears when the connection is lost", async () => {
+  test("is removed when the connection is lost", async () => {
     const { setOnline } = await renderOnlineApp("/profiles");
     await setOnline(false);
     expect(screen.queryByTestId("ad-banner")).toBeNull();
   });
 
-  test("disappears with its label after a failed load", async () => {
+  test("is removed with its label after a failed load", async () => {
     await renderOnlineApp("/profiles", { services: { AdSlot: FailingAdSlot } });
     expect(screen.queryByTestId("ad-banner")).toBeNull();
   });
 
-  test("disappears after a purchase through Remove ads", async () => {
+  test("is removed after a purchase through Remove ads", async () => {
     await renderOnlineApp("/profiles", ENGLISH);
     await pressButton("Remove ads");
     await pressButton("Subscribe yearly");

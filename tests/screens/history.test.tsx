@@ -47,7 +47,7 @@ describe("discarding", () => {
     await dismissSheet();
   }
 
-  test("keeps a draft note when the restart is cancelled", async () => {
+  test("keeps a draft note when starting a new cast is cancelled", async () => {
     await castWithDraftNote();
     await pressButton("Quẻ mới");
 
@@ -57,7 +57,7 @@ describe("discarding", () => {
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Xem lại sau Tết");
   });
 
-  test("returns to the question form when the restart is confirmed", async () => {
+  test("returns to the question form when starting a new cast is confirmed", async () => {
     await castWithDraftNote();
     await pressButton("Quẻ mới");
 
@@ -66,7 +66,7 @@ describe("discarding", () => {
     expect(screen.getByLabelText(QUESTION_LABEL)).toBeOnTheScreen();
   });
 
-  test("asks before a restart discards a question", async () => {
+  test("requests confirmation before a new cast discards a question", async () => {
     await castWithQuestion();
 
     await pressButton("Quẻ mới");
@@ -74,7 +74,7 @@ describe("discarding", () => {
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
 
-  test("asks before the back button discards a cast with a question", async () => {
+  test("requests confirmation before the back button discards a cast with a question", async () => {
     const { t } = await castWithQuestion();
 
     await pressButton(t("actions.back"));
@@ -82,7 +82,7 @@ describe("discarding", () => {
     expect(screen.getByText(t("unsavedChanges.message"))).toBeOnTheScreen();
   });
 
-  test("restarts without confirmation after a save", async () => {
+  test("starts a new cast without confirmation after a save", async () => {
     await castWithQuestion();
     await pressButton("Lưu");
     await pressButton("Lưu");
@@ -134,7 +134,7 @@ describe("saving", () => {
     expect(await readStoredRecords("reading:")).toMatchObject([{ note: "ế".repeat(1000) }]);
   });
 
-  test("rejects a note of 1,001 characters and names the limit", async () => {
+  test("rejects a note of 1,001 characters", async () => {
     await openSaveSheet();
     await typeText(NOTE_LABEL, "a".repeat(1001));
 
@@ -178,13 +178,13 @@ describe("saving", () => {
 });
 
 describe("list", () => {
-  test("reads no reading at startup", async () => {
+  test("loads no saved reading at startup", async () => {
     await renderWithReadings("/");
 
     expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys)).not.toContain(`reading:${SAVED_CAST.id}`);
   });
 
-  test("lists the original local times, newest first, after the device moves to UTC-11", async () => {
+  test("lists the original local times after the device's offset changes to UTC-11", async () => {
     const clock = { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -660 };
 
     await renderWithReadings("/history", { services: { clock } });

@@ -44,10 +44,10 @@ describe("person input", () => {
   test.each([
     ["1850", "Hãy nhập năm từ 1900 đến 2100."],
     ["2030", "Năm xem đang ở trước năm sinh. Hãy chọn từ năm 2030 trở đi."],
-  ])("explains why the birth year %s has no result", async (text, message) => {
+  ])("explains why the birth year %s has no result", async (birthYearText, expectedMessage) => {
     await renderApp("/house-building");
-    await typeText(BIRTH_YEAR_LABEL, text);
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    await typeText(BIRTH_YEAR_LABEL, birthYearText);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test("shows no error while the birth year is incomplete", async () => {
@@ -78,7 +78,7 @@ describe("compatibility", () => {
     expect(screen.getByText("1988 Mậu Thìn · 1992 Nhâm Thân")).toBeOnTheScreen();
   });
 
-  test("rejects the same profile on both sides", async () => {
+  test("rejects the same profile as both persons", async () => {
     await renderWithProfiles("/compatibility", [AN_PROFILE, BINH_PROFILE]);
     await pressElement(screen.getAllByText("Nhập năm sinh")[0]);
     await openField("Hồ sơ");
@@ -107,7 +107,7 @@ describe("Eight Mansions", () => {
     expect(screen.getByText("Cung Cấn")).toBeOnTheScreen();
   });
 
-  test("starts with the Tết trigram for a birth between Tết and Lập Xuân", async () => {
+  test("defaults to the Tết trigram for a birth between Tết and Lập Xuân", async () => {
     await renderWithProfiles("/eight-mansions", [boundaryProfile]);
     expect(screen.getByText("Cung Khảm")).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe("Eight Mansions", () => {
 });
 
 describe("Na Yin list", () => {
-  test.each(["1990", "Canh Ngọ"])("narrows the list to one entry for %j", async (query) => {
+  test.each(["1990", "Canh Ngọ"])("filters the list to one entry for %j", async (query) => {
     await renderApp("/na-yin");
     await typeText(NA_YIN_SEARCH_LABEL, query);
     const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);

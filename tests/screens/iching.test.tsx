@@ -12,7 +12,7 @@ const COIN_BYTES_BY_LINE = { 6: [0, 0, 0], 7: [1, 0, 0], 8: [1, 1, 0], 9: [1, 1,
 
 beforeEach(mockListLayout);
 
-describe("I Ching", () => {
+describe("an I Ching cast", () => {
   async function castHexagram(lines) {
     const app = await renderWithRandomBytes(
       "/iching",
@@ -57,7 +57,7 @@ describe("I Ching", () => {
     expect(screen.getByText(t("iching:specialTexts.allNines.body"))).toBeOnTheScreen();
   });
 
-  test("gives haptic feedback on a cast", async () => {
+  test("triggers haptic feedback on a cast", async () => {
     await castHexagram([7, 7, 7, 8, 8, 8]);
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
@@ -117,8 +117,8 @@ describe("hexagram page", () => {
     expect(lineNames).toEqual(["初九", "六二", "六三", "六四", "九五", "上六"]);
   });
 
-  test.each(["65", "__proto__"])("offers the list for the invalid number %s", async (number) => {
-    const { t } = await renderApp(`/iching/hexagrams/${number}`);
+  test.each(["65", "__proto__"])("offers the list for the invalid number %s", async (kingWenNumber) => {
+    const { t } = await renderApp(`/iching/hexagrams/${kingWenNumber}`);
 
     await pressButton(t("iching:browser.showAll"));
 

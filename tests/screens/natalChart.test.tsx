@@ -27,7 +27,7 @@ describe("the natal chart", () => {
     expect(screen.getByText("Theo cung")).toBeOnTheScreen();
   });
 
-  test("names the Sun, Moon and rising signs", async () => {
+  test("shows the Sun, Moon and rising signs", async () => {
     await renderWesternChart("natal");
 
     expect(screen.getByLabelText("Mặt Trời: Bạch Dương")).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe("the natal chart", () => {
     expect(sheet.getByText(t("westernReadings:aspects.saturn-pluto.tense"))).toBeOnTheScreen();
   });
 
-  test("names Porphyry for a polar birth", async () => {
+  test("shows the Porphyry fallback note for a polar birth", async () => {
     const { t } = await renderWesternChart("natal", POLAR_BIRTH);
 
     expect(screen.getByText(t("western:porphyryNote"))).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe("tapping a planet", () => {
     expect(readHighlightedPairs()).toEqual(["sun-jupiter", "sun-venus"]);
   });
 
-  test("opens its text, also inside a stellium", async () => {
+  test("opens its reading inside a stellium", async () => {
     const { t } = await renderWesternChart("natal", STELLIUM_BIRTH);
 
     await touchPlanet("inner:mercury");
@@ -107,7 +107,7 @@ describe("tapping a planet", () => {
     expect(screen.queryByTestId("selected-planet")).toBeNull();
   });
 
-  test("does not render the marker underlay again", async () => {
+  test("does not re-render the marker underlay", async () => {
     await renderWesternChart("natal");
     const { props } = screen.getByTestId("marker:inner:moon");
 
@@ -182,7 +182,7 @@ describe("an unknown birth time", () => {
     expect(screen.getByText(/Mặt Trăng chuyển từ Bạch Dương sang Kim Ngưu lúc 18:23/)).toBeOnTheScreen();
   });
 
-  test("gives the readings of both possible Moon signs", async () => {
+  test("shows the readings of both possible Moon signs", async () => {
     const { t } = await renderWesternChart("natal", MOON_INGRESS_BIRTH);
 
     expect(screen.getByText(t("westernReadings:planetsInSigns.moon.aries"))).toBeOnTheScreen();

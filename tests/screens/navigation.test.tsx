@@ -41,7 +41,7 @@ test.each([
 });
 
 describe("the back button", () => {
-  test("leads to Today from a screen that a link opened at launch", async () => {
+  test("navigates to Today from a screen that a link opened at launch", async () => {
     await renderApp("/settings/privacy");
     await pressButton("Quay lại");
     expect(screen).toHavePathname("/");
@@ -67,7 +67,7 @@ describe("an unknown URL", () => {
     expect(screen.getByText("Không tìm thấy trang")).toBeOnTheScreen();
   });
 
-  test("leads to Today from any tab", async () => {
+  test("navigates to Today from any tab", async () => {
     await renderApp("/lookups");
     await openUrl("/no-such-route");
     await pressButton("Về Hôm nay");
@@ -95,7 +95,7 @@ describe("a render error", () => {
     expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
   });
 
-  test("renders the app again on retry", async () => {
+  test("re-renders the app on retry", async () => {
     const Pager = await renderCrashedApp("vi");
     Pager.mockImplementation(PreviewPager);
     await pressButton("Thử lại");

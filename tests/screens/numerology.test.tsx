@@ -43,7 +43,7 @@ describe("name numbers", () => {
 });
 
 describe("date numbers", () => {
-  test("write the ruling number of an entered date as 22/4", async () => {
+  test("format the ruling number of an entered date as 22/4", async () => {
     await renderApp("/numerology");
     await enterDate(DATE_LABEL, "1980-01-03");
     expect(screen.getByLabelText("Số chủ đạo: 22/4")).toBeOnTheScreen();

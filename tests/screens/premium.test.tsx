@@ -71,7 +71,7 @@ describe("an unavailable store", () => {
     expect(screen.getByText("Store unavailable")).toBeOnTheScreen();
   });
 
-  test("is reported at once when offline", async () => {
+  test("is reported immediately when offline", async () => {
     await renderApp("/premium", ENGLISH);
     expect(screen.getByText("Store unavailable")).toBeOnTheScreen();
   });
@@ -105,7 +105,7 @@ describe("a purchase", () => {
     expect(getPlanRow()).toHaveTextContent(planName);
   });
 
-  test("survives an offline restart", async () => {
+  test("persists across an offline restart", async () => {
     await openPremiumFromSettings();
     await pressButton("Subscribe yearly");
     await restartApp("/settings");
@@ -123,7 +123,7 @@ describe("a purchase", () => {
     expect(storeModule.purchase).toHaveBeenCalledTimes(1);
   });
 
-  test("closes no other screen when it completes after the user has left", async () => {
+  test("closes no other screen when it completes after the user has navigated back", async () => {
     const { storeModule } = await openPremiumFromSettings();
     delayPaymentSheet(storeModule, 5000);
     await pressButton("Subscribe yearly");
@@ -180,7 +180,7 @@ describe("with Premium", () => {
     expect(getPlanRow()).toHaveTextContent(/Lifetime/);
   });
 
-  test("a lifetime owner is offered nothing", async () => {
+  test("a lifetime owner is offered no plan", async () => {
     await seedPremium("lifetime");
     await renderOnlineApp("/premium", ENGLISH);
     expect(screen.getByText(/never expires/)).toBeOnTheScreen();
@@ -246,12 +246,12 @@ describe("a cached monthly plan that expires on 2027-02-01", () => {
 
   const removeStorePurchases = () => AsyncStorage.removeItem("fakePurchases");
 
-  test("applies at launch while the store has not responded", async () => {
+  test("is active at launch while the store has not responded", async () => {
     await renderOnlineApp("/settings", { ...ENGLISH, billingMode: "timeout" });
     expect(getPlanRow()).toHaveTextContent(/Monthly/);
   });
 
-  test("applies offline in the last minute of the grace period", async () => {
+  test("is active offline in the last minute of the grace period", async () => {
     await renderApp("/settings", { ...ENGLISH, now: "2027-02-03T23:59:00Z" });
     expect(getPlanRow()).toHaveTextContent(/Monthly/);
   });

@@ -85,7 +85,7 @@ describe("saving", () => {
     expect(await readStoredRecords("profile:")).toHaveLength(1);
   });
 
-  test("returns to the list, which shows the change", async () => {
+  test("returns to the updated list", async () => {
     await openStoredProfile();
     await typeText("Tên", "Minh Quân");
 
@@ -156,14 +156,14 @@ describe("validation", () => {
 
     await pressButton("Lưu");
 
-    for (const error of [
+    for (const expectedError of [
       /^Hãy nhập tên/,
       /^Hãy chọn giới tính/,
       /^Hãy chọn nơi sinh/,
       /^Hãy nhập ngày/,
       /^Hãy chọn giờ sinh/,
     ]) {
-      expect(screen.getByText(error)).toBeOnTheScreen();
+      expect(screen.getByText(expectedError)).toBeOnTheScreen();
     }
   });
 
@@ -184,7 +184,7 @@ describe("validation", () => {
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 
-  test("suggests what to try when no city matches", async () => {
+  test("shows a search hint when no city matches", async () => {
     await openNewProfile();
 
     await searchCity("zzzz");
@@ -226,7 +226,7 @@ describe("the birth date", () => {
     expect(screen.getByText("Dương lịch: Thứ Bảy, 23/5/2020")).toBeOnTheScreen();
   });
 
-  test("shows both lunar dates where the calendar then in use differs", async () => {
+  test("shows both lunar dates when the historical calendar differs", async () => {
     await openStoredProfile({ ...SAIGON, birthDate: "1968-01-29" });
 
     expect(screen.getByText(/30\/12 năm Đinh Mùi.*1\/1 năm Mậu Thân/)).toBeOnTheScreen();
@@ -253,7 +253,7 @@ describe("the birth date", () => {
 });
 
 describe("the UTC offset", () => {
-  test("follows a change of city", async () => {
+  test("is recomputed when the city changes", async () => {
     await openStoredProfile({ ...SAIGON, birthDate: "1970-06-15" });
 
     await chooseCity("Hà Nội");
@@ -296,8 +296,8 @@ describe("the UTC offset", () => {
   });
 });
 
-describe("leaving", () => {
-  test("does not ask when nothing has changed", async () => {
+describe("back navigation", () => {
+  test("requests no confirmation when nothing has changed", async () => {
     await openStoredProfile();
 
     await pressButton("Quay lại");

@@ -67,7 +67,7 @@ describe("reminder scheduling", () => {
     expect(getTriggerDates().slice(0, 2)).toEqual(["2027-01-21", "2027-02-05"]);
   });
 
-  test("refills by the device's wall clock on return to the foreground", async () => {
+  test("reschedules from the device's local time on return to the foreground", async () => {
     await renderWithScheduler("/lookups");
     jest.setSystemTime(new Date("2028-01-05T07:01:00+07:00"));
     await returnToForeground();
@@ -126,13 +126,13 @@ describe("the notification permission", () => {
       expect(screen.getByText(/chưa được phép gửi thông báo/)).toBeOnTheScreen();
     });
 
-    test("links to the phone's settings", async () => {
+    test("links to the system settings", async () => {
       await renderWithScheduler("/settings/reminders");
       await pressButton("Mở cài đặt của máy");
       expect(scheduler.openSystemSettings).toHaveBeenCalledTimes(1);
     });
 
-    test("is read again on return from the phone's settings", async () => {
+    test("is read again on return from the system settings", async () => {
       await renderWithScheduler("/settings/reminders");
       scheduler.setPermission(true);
       await returnToForeground();
@@ -155,7 +155,7 @@ describe("a tap on a reminder", () => {
     expect(screen).toHavePathnameWithParams("/day?date=2027-01-19");
   });
 
-  test("leaves Today beneath its day after a cold start", async () => {
+  test("keeps Today in the back stack after a cold start", async () => {
     scheduler.tapReminder("2027-01-19");
     await renderWithScheduler("/");
     await pressElement(screen.getByLabelText("Quay lại"));

@@ -11,11 +11,11 @@ beforeEach(async () => {
   await pressButton("Cài đặt");
 });
 
-test("sets the name of Chinese in the bundled Chinese font while Vietnamese is active", () => {
+test("renders the zh option in the bundled Chinese font while Vietnamese is active", () => {
   expect(screen.getByText("中文")).toHaveProp("className", expect.stringContaining("font-chinese"));
 });
 
-test("applies a language at once", async () => {
+test("applies a language immediately", async () => {
   await pressButton("English", "radio");
 
   expect(screen.getByText("Settings")).toBeOnTheScreen();
@@ -45,7 +45,7 @@ test("shows the disclaimer", () => {
   expect(screen.getByText(/chỉ để tham khảo và giải trí/)).toBeOnTheScreen();
 });
 
-test("says on the privacy page that profiles do not move to a new phone", async () => {
+test("states on the privacy page that profiles do not transfer to a new phone", async () => {
   await pressButton("Quyền riêng tư");
 
   expect(screen.getByText("Không tự chuyển sang máy mới")).toBeOnTheScreen();

@@ -22,12 +22,12 @@ function recordEvaluatedFiles(directory) {
 const evaluatedLocales = recordEvaluatedFiles("locales");
 const evaluatedTables = recordEvaluatedFiles("data/generated");
 
-test("opening Today evaluates only its own text, in the stored language", async () => {
+test("opening Today evaluates only its own locale files, in the stored language", async () => {
   await renderApp("/", { language: "en" });
   expect(evaluatedLocales.toSorted()).toEqual(["en/almanac.json", "en/common.json", "en/events.json"]);
 });
 
-test("opening Today evaluates only the calendar and almanac tables", async () => {
+test("opening Today evaluates no generated table except calendarEvents.json", async () => {
   await renderApp("/", { language: "en" });
   expect(evaluatedTables.toSorted()).toEqual(["calendarEvents.json"]);
 });

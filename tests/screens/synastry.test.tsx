@@ -17,7 +17,7 @@ describe("synastry", () => {
     expect(screen.getByText(t("profiles:prompt.second.title"))).toBeOnTheScreen();
   });
 
-  test("the table has the partner's planets in its columns", async () => {
+  test("has the partner's planets in the table columns", async () => {
     await seedPartner("Vy");
     const { t } = await renderWesternChart("synastry");
 
@@ -27,7 +27,7 @@ describe("synastry", () => {
     expect(sheet.getByText("Sao Hỏa: Vy\nMặt Trăng: Minh\nĐộ lệch 0°54'")).toBeOnTheScreen();
   });
 
-  test("reads a close contact between classical planets", async () => {
+  test("shows the reading of a small-orb aspect between classical planets", async () => {
     await seedPartner("Vy");
     const { t } = await renderWesternChart("synastry");
 

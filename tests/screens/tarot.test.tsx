@@ -24,7 +24,7 @@ describe("tarot", () => {
     expect(screen.queryByText("Chàng Khờ")).toBeNull();
   });
 
-  test("gives haptic feedback on a shuffle", async () => {
+  test("triggers haptic feedback on a shuffle", async () => {
     await dealSpread();
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
@@ -67,7 +67,7 @@ describe("tarot", () => {
     expect(screen.getAllByLabelText(/lá bài đang úp$/)).toHaveLength(10);
   });
 
-  test("asks before the back button discards a question", async () => {
+  test("requests confirmation before the back button discards a question", async () => {
     const { t } = await renderApp("/tarot");
     await typeText(QUESTION_LABEL, "Năm nay thế nào?");
 

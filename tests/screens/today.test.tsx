@@ -51,7 +51,7 @@ describe("the day page", () => {
     expect(screen.getByText(t(`almanacNotes:${noteKey}`))).toBeOnTheScreen();
   });
 
-  test("lists the points that make up the score", async () => {
+  test("lists the components of the score", async () => {
     await renderApp("/?date=2027-01-08");
     await pressElement(screen.getByLabelText("Điểm ngày: 80 trên 100"));
     expect(screen.getAllByText(/^[+−]\d+$/).map((text) => text.props.children)).toEqual(["+12", "+6", "+20", "−8"]);
@@ -139,7 +139,7 @@ describe("the pager", () => {
 });
 
 describe("the clock", () => {
-  test("moves the current hour while the app is open", async () => {
+  test("updates the current hour while the app is open", async () => {
     await renderApp("/", { now: "2027-01-07T10:59:00+07:00" });
     await advanceTime(MILLIS_PER_MINUTE);
     expect(screen.getByLabelText(/^Đang là giờ/)).toHaveTextContent("Ngọ11–13");

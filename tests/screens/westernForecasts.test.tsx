@@ -20,7 +20,7 @@ describe("transits", () => {
     expect(screen.getByText("Bầu trời lúc 10:01, 7/1/2027 (UTC+7)")).toBeOnTheScreen();
   });
 
-  test("lead with the reading of an almost exact Jupiter opposition", async () => {
+  test("include the reading of an almost exact Jupiter opposition", async () => {
     const { t } = await renderWesternChart("transits");
 
     const expectedReading = `${t("westernReadings:transits.jupiter.tense")} ${t("westernReadings:transitThemes.saturn")}`;
@@ -35,7 +35,7 @@ describe("transits", () => {
     expect(screen.getByText("Đang tiến tới · Độ lệch 1°39'")).toBeOnTheScreen();
   });
 
-  test("are cast for noon on a chosen date", async () => {
+  test("are computed for noon on a chosen date", async () => {
     await renderWesternChart("transits");
 
     await enterDate("Ngày xem", "2025-03-23");
@@ -45,7 +45,7 @@ describe("transits", () => {
     expect(getSelectedPlanet().getByText(/^11°18'/)).toBeOnTheScreen();
   });
 
-  test("return to the present", async () => {
+  test("can be reset to the current time", async () => {
     await renderWesternChart("transits");
     await enterDate("Ngày xem", "2100-12-31");
 
@@ -77,7 +77,7 @@ describe("the solar return", () => {
     expect(screen.getByText("12:43, 18/11/2027 (UTC+7)")).toBeOnTheScreen();
   });
 
-  test("of the birth year reads the natal ascendant and the Sun's natal house", async () => {
+  test("of the birth year shows the readings of the natal ascendant and the Sun's natal house", async () => {
     const { t } = await renderWesternChart("solarReturn");
 
     await selectOption("Năm hồi niên", 1993);

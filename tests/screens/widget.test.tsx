@@ -29,7 +29,7 @@ describe("publishing", () => {
     expect(publishTimeline).not.toHaveBeenCalled();
   });
 
-  test("happens once per launch", async () => {
+  test("runs once per launch", async () => {
     await renderAndPublish("/lookups", { language: "en" });
 
     expect(publishTimeline).toHaveBeenCalledTimes(1);
@@ -108,7 +108,7 @@ describe("a tap on the widget", () => {
     expectCurrentDay();
   });
 
-  test("leaves no screen beneath Today", async () => {
+  test("clears the back stack", async () => {
     await renderApp("/settings");
     await openUrl("/open-today");
 

@@ -21,7 +21,7 @@ describe("house building", () => {
     expect(screen.getByText("Kim Lâu Thê")).toBeOnTheScreen();
   });
 
-  test("checks a year that is pressed in the strip", async () => {
+  test("checks a year that is pressed in the year strip", async () => {
     await renderWithProfiles("/house-building", [AN_PROFILE]);
     await pressElement(screen.getByLabelText("2028: Được tuổi"));
     expect(screen.getByText("Được tuổi làm nhà")).toBeOnTheScreen();
@@ -41,7 +41,7 @@ describe("house building", () => {
   test.each([
     ["1890-06-01T00:00:00Z", "1900-06-01", "1 tuổi mụ"],
     ["2150-06-01T00:00:00Z", "2000-06-01", "101 tuổi mụ"],
-  ])("starts at the nearest supported year when the device time is %s", async (now, birthDate, expectedAge) => {
+  ])("defaults to the nearest supported year when the device time is %s", async (now, birthDate, expectedAge) => {
     await renderWithProfiles("/house-building", [buildProfile({ birthDate })], { now });
     expect(screen.getByText(` · ${expectedAge}`, { exact: false })).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe("yearly star", () => {
   });
 });
 
-test.each(["/house-building", "/yearly-star"])("%s gives no verdict below lunar age 10", async (url) => {
+test.each(["/house-building", "/yearly-star"])("%s shows no verdict below lunar age 10", async (url) => {
   await renderApp(url);
   await typeText(BIRTH_YEAR_LABEL, "2018");
   expect(screen.getByText("Chưa đến tuổi xét")).toBeOnTheScreen();

@@ -41,7 +41,7 @@ describe("the Zi Wei chart", () => {
     expect(getPalaceCell("Huynh Đệ")).toHaveAccessibleName(/Tiểu hạn/);
   });
 
-  test("places the annual stars of the selected year", async () => {
+  test("shows the annual stars of the selected year", async () => {
     await renderChart("ziwei", REFERENCE_BIRTH);
     await pressText("Đầy đủ");
 
@@ -69,7 +69,7 @@ describe("the Zi Wei chart", () => {
     expect(getPalaceCell("Tài Bạch")).toHaveAccessibleName(/Tam hợp/);
   });
 
-  test("does not render the stars of a pressed palace again", async () => {
+  test("does not re-render the stars of a pressed palace", async () => {
     await renderChart("ziwei", REFERENCE_BIRTH);
     const { props } = screen.getByText("Tham Lang V");
 
@@ -89,7 +89,7 @@ describe("the Zi Wei chart", () => {
     expect(screen.getByText(t("ziweiReadings:stars.anQuang"))).toBeOnTheScreen();
   });
 
-  test("reads a palace without a major star through its opposite", async () => {
+  test("uses the major stars of the opposite palace for a palace that has none", async () => {
     const { t } = await renderChart("ziwei", { gender: "female", birthDate: "1978-12-20", birthTime: "14:53" });
 
     await pressElement(getPalaceCell("Phu Thê"));

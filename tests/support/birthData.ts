@@ -1,6 +1,6 @@
 import type { BirthData } from "@/lib/birth/birthData";
 
-/** A male born in Hanoi, unless `overrides` says otherwise. */
+/** Defaults to a male born in Hanoi. */
 export function buildBirthData(overrides: Partial<BirthData> = {}): BirthData {
   return {
     gender: "male",

@@ -1,7 +1,7 @@
 import type { LunarEvent } from "@/lib/events/lunarEvent";
 import { createRange } from "@/lib/math/range";
 
-/** By default a death anniversary on lunar 12/12, which is 2027-01-19, without a reminder. The id follows the title. */
+/** Defaults to a death anniversary on lunar 12/12 (2027-01-19) without a reminder. `id` derives from `title`. */
 export function buildEvent({ title = "Giỗ ông nội", ...overrides }: Partial<LunarEvent> = {}): LunarEvent {
   return {
     id: `id-${title}`,

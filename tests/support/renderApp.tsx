@@ -38,7 +38,7 @@ export async function renderWithProfiles(url, profiles, options) {
   return renderApp(url, options);
 }
 
-/** Discards everything in memory and launches again on the same storage. */
+/** Unmounts the app, resets the stores and launches again on the same storage. */
 export async function restartApp(url, options) {
   screen.unmount();
   resetStores();

@@ -12,7 +12,7 @@ Error.stackTraceLimit = 10;
 performance.now = Date.now;
 cacheReactNativeExports();
 
-// Hermes lacks these.
+// Hermes lacks these `Intl` constructors.
 for (const constructorName of ["PluralRules", "RelativeTimeFormat", "ListFormat", "Locale", "Segmenter"]) {
   delete Intl[constructorName];
 }

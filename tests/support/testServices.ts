@@ -20,7 +20,7 @@ export function createTestServices() {
     reminderScheduler: createFakeReminderScheduler(),
     widgetPublisher: fakeWidgetPublisher,
     AdSlot: PlaceholderAdSlot,
-    // Today lies beneath every screen, and this pager mounts only its selected page. To swipe, pass `NativePager`.
+    // Today is mounted on every route, and this pager mounts only its selected page. To swipe, pass `NativePager`.
     Pager: PreviewPager,
   };
 }

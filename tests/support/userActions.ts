@@ -42,7 +42,7 @@ export async function openField(label) {
   await pressElement(screen.getAllByLabelText(`${label}: `, { exact: false }).at(-1));
 }
 
-/** Moves a mounted picker to the option that has `value`. */
+/** Selects the option that has `value` in the mounted picker named `label`. */
 async function setPickerValue(label, value) {
   const picker = screen.UNSAFE_getAllByType(Picker).findLast((node) => node.props.accessibilityLabel === label);
   const index = picker.props.children.findIndex((item) => item.props.value === value);
