@@ -184,7 +184,13 @@ describe("list", () => {
     expect(AsyncStorage.multiGet.mock.calls.flatMap(([keys]) => keys)).not.toContain(`reading:${SAVED_CAST.id}`);
   });
 
-  test("lists the original local times after the device's offset changes to UTC-11", async () => {
+  test("lists the newest reading first", async () => {
+    await renderWithReadings("/history");
+
+    expect(getListedTimes()).toEqual(["7/1/2027, 00:15", "5/1/2027, 20:30"]);
+  });
+
+  test("keeps the original local times after the device's offset changes to UTC-11", async () => {
     const clock = { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -660 };
 
     await renderWithReadings("/history", { services: { clock } });
