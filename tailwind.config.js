@@ -1,7 +1,6 @@
 const plugin = require("tailwindcss/plugin");
 
 const { COLORS } = require("./constants/colors");
-const { FONT_FAMILIES } = require("./constants/fonts");
 const { RADII } = require("./constants/layout");
 
 // NativeWind passes `scale()` to the native view as a malformed `transform` prop, but the two axes as a style.
@@ -16,7 +15,6 @@ module.exports = {
     extend: {
       // On a phone NativeWind also defines `border-hairline` as a width, which would draw all four borders.
       borderWidth: { hairline: undefined },
-      fontFamily: FONT_FAMILIES,
       borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
     },
   },

@@ -1,4 +1,4 @@
-/** The names under which the bundled fonts are registered. Each key is also a class suffix: `font-serif`. */
+/** The names under which the bundled fonts are registered. */
 export const FONT_FAMILIES = {
   sans: "BeVietnamPro_400Regular",
   strong: "BeVietnamPro_500Medium",

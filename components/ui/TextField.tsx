@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { COLORS } from "@/constants/colors";
-import { useLanguage } from "@/providers/LanguageProvider";
+import { useFontFamily } from "@/hooks/useFontFamily";
 
 import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
@@ -17,7 +17,7 @@ interface InputBoxProps extends TextInputProps {
 
 function InputBox({ hasError, leading, trailing, ...inputProps }: InputBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const fontClass = useLanguage() === "zh" ? "font-chinese" : "font-sans";
+  const fontFamily = useFontFamily("sans");
   const focusClass = isFocused ? "border-action" : "border-outline";
   return (
     <View className={`flex-row items-center rounded-control border bg-sheet ${hasError ? "border-bad" : focusClass}`}>
@@ -30,7 +30,8 @@ function InputBox({ hasError, leading, trailing, ...inputProps }: InputBoxProps)
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className={`min-w-0 flex-1 rounded-control p-3 ${fontClass} text-[15px] text-primary ${inputProps.multiline ? "max-h-48 min-h-24" : "min-h-[46px]"}`}
+        className={`min-w-0 flex-1 rounded-control p-3 text-[15px] text-primary ${inputProps.multiline ? "max-h-48 min-h-24" : "min-h-[46px]"}`}
+        style={{ fontFamily }}
         {...inputProps}
       />
       {trailing}

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { FONT_FAMILIES } from "@/constants/fonts";
 import { renderApp } from "@/tests/support/renderApp";
 
 beforeEach(() => renderApp("/profile-editor", { language: "zh" }));
@@ -11,5 +12,5 @@ test("orders the birth date inputs as year, month and day", () => {
 });
 
 test("renders a text input in the bundled Chinese font", () => {
-  expect(screen.getByLabelText("年")).toHaveProp("className", expect.stringContaining("font-chinese"));
+  expect(screen.getByLabelText("年")).toHaveStyle({ fontFamily: FONT_FAMILIES.chinese });
 });

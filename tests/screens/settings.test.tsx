@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { FONT_FAMILIES } from "@/constants/fonts";
 import { version } from "@/package.json";
 import { renderApp, restartApp } from "@/tests/support/renderApp";
 import { pressButton } from "@/tests/support/userActions";
@@ -12,7 +13,7 @@ beforeEach(async () => {
 });
 
 test("renders the zh option in the bundled Chinese font while Vietnamese is active", () => {
-  expect(screen.getByText("中文")).toHaveProp("className", expect.stringContaining("font-chinese"));
+  expect(screen.getByText("中文")).toHaveStyle({ fontFamily: FONT_FAMILIES.chinese });
 });
 
 test("applies a language immediately", async () => {

@@ -3,9 +3,8 @@ import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 
 import { type ColorName, COLORS } from "@/constants/colors";
-import { FONT_FAMILIES } from "@/constants/fonts";
+import { useFontFamily } from "@/hooks/useFontFamily";
 import type { Rating } from "@/lib/almanac/rating";
-import { useLanguage } from "@/providers/LanguageProvider";
 
 /** About the inner width of a card on a 320-point screen, so one unit is never drawn much below one point. */
 const DIAGRAM_WIDTH = 260;
@@ -52,7 +51,7 @@ interface DiagramTextProps {
 
 export function DiagramText(props: DiagramTextProps): ReactNode {
   const { color = "primary", fontSize = 11, textAnchor = "middle", ...textProps } = props;
-  const fontFamily = useLanguage() === "zh" ? FONT_FAMILIES.chinese : FONT_FAMILIES.strong;
+  const fontFamily = useFontFamily("strong");
   return (
     <SvgText fill={COLORS[color]} fontFamily={fontFamily} fontSize={fontSize} textAnchor={textAnchor} {...textProps} />
   );
