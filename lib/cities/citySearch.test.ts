@@ -30,6 +30,8 @@ describe("searchCities", () => {
     ["Thành phố Huế", "Hue"],
     ["TP. Đà Nẵng", "Da Nang"],
     ["tỉnh Nghệ An", "Vinh"],
+    ["huyện Củ Chi", "Cu Chi"],
+    ["TP Hà Tĩnh, Việt Nam", "Ha Tinh"],
     ["Can Tho City", "Can Tho"],
     ["北京市", "Beijing"],
   ])("ignores the administrative title in %p", (query, expectedName) => {
@@ -53,7 +55,11 @@ describe("searchCities", () => {
     ["Đống Đa, Hà Nội", "Hanoi"],
     ["Quận 1, Sài Gòn", "Ho Chi Minh City"],
     ["xã Ân Hòa, huyện Kim Sơn, tỉnh Ninh Bình", "Ninh Binh"],
-  ])("searches the address %p by its last part", (query, expectedName) => {
+    ["Hải Hậu, Nam Định, Việt Nam", "Nam Dinh"],
+    ["Cái Bè, Tiền Giang, Việt Nam", "My Tho"],
+    ["12 Lê Lợi, Bến Nghé, Quận 1, TP.HCM, Việt Nam", "Ho Chi Minh City"],
+    ["海淀区，北京市", "Beijing"],
+  ])("searches the address %p by its first known part", (query, expectedName) => {
     expect(searchEnglishNames(query)[0]).toBe(expectedName);
   });
 
@@ -63,6 +69,14 @@ describe("searchCities", () => {
     );
 
     expect(missedRows).toEqual([]);
+  });
+
+  test.each([", Việt Nam", " Việt Nam"])("ranks every Vietnamese city first for its name followed by %p", (suffix) => {
+    const names = loadCityTable()
+      .cities.filter((city) => city.countryId === "VN")
+      .map((city) => city.names.vi);
+
+    expect(names.map((name) => searchCities(name + suffix)[0].names.vi)).toEqual(names);
   });
 
   test("ranks an exact name before a longer name", () => {

@@ -2,10 +2,24 @@ import { type City, loadCityTable } from "./cities";
 import { KEY_DELIMITER, splitSearchWords } from "./searchKey";
 
 /** Administrative titles around a folded name, as in "tinh nghe an", "hue city" and "河内市". */
-const ADMINISTRATIVE_TITLES = /\b(?:thanh pho|thi xa|tinh|tp|tx) | (?:city|province)\b|(?!^)[市省]$/g;
+const ADMINISTRATIVE_TITLES =
+  /^(?:thanh pho|thi xa|thi tran|tinh|huyen|quan|phuong|tp|tx) | (?:city|province)\b|(?!^)[市省]$/g;
 
-/** Bounds the cost of a pasted text. No city name has more words. */
-const MAX_NAME_WORD_COUNT = 6;
+const ADDRESS_SEPARATOR = /[,，]/;
+
+/** Town, province and country. The limit bounds the cost of a pasted text. */
+const MAX_ADDRESS_PART_COUNT = 3;
+
+function removeTitles(words: string[]): string[] {
+  return words.join(" ").replace(ADMINISTRATIVE_TITLES, "").split(" ");
+}
+
+function filterCities(cities: City[], pattern: string): City[] {
+  return cities.filter(
+    ({ keyLists: { names, aliases, areas } }) =>
+      names.includes(pattern) || aliases.includes(pattern) || areas.includes(pattern),
+  );
+}
 
 /** Returns the cities that match `key`, best match first. Equal matches keep the order of `cities`. */
 function rankCities(cities: City[], key: string): City[] {
@@ -20,9 +34,7 @@ function rankCities(cities: City[], key: string): City[] {
     { keyList: "names", pattern: key },
   ] as const;
 
-  const candidates = cities.filter(
-    ({ keyLists: { names, aliases, areas } }) => names.includes(key) || aliases.includes(key) || areas.includes(key),
-  );
+  const candidates = filterCities(cities, key);
   const matches = new Set<City>();
   for (const { keyList, pattern } of rankedRules) {
     for (const city of candidates) {
@@ -32,21 +44,25 @@ function rankCities(cities: City[], key: string): City[] {
   return Array.from(matches);
 }
 
-/** Reads `words` as a full city name followed by its region or country, and tries the longest name first. */
+/** Reads `words` as the full name of a city or province followed by its region or country. Prefers a longer name. */
 function searchQualifiedName(cities: City[], words: string[]): City[] {
-  const candidates = cities.filter(
-    ({ keyLists: { names, aliases } }) => names.includes(words[0]) || aliases.includes(words[0]),
-  );
-  for (let nameWordCount = Math.min(words.length - 1, MAX_NAME_WORD_COUNT); nameWordCount > 0; nameWordCount--) {
-    const namePattern = KEY_DELIMITER + words.slice(0, nameWordCount).join("") + KEY_DELIMITER;
-    const areaPattern = KEY_DELIMITER + words[nameWordCount];
-    const matches = candidates.filter(
-      ({ keyLists: { names, aliases, areas } }) =>
-        areas.includes(areaPattern) && (names.includes(namePattern) || aliases.includes(namePattern)),
-    );
-    if (matches.length > 0) return matches;
+  let candidates = cities;
+  let bestMatches: City[] = [];
+  for (let nameWordCount = 1; nameWordCount < words.length && candidates.length > 0; nameWordCount++) {
+    const nameKey = words.slice(0, nameWordCount).join("");
+    const areaPattern = KEY_DELIMITER + removeTitles(words.slice(nameWordCount))[0];
+    candidates = filterCities(candidates, KEY_DELIMITER + nameKey);
+    const namedCities = filterCities(candidates, KEY_DELIMITER + nameKey + KEY_DELIMITER);
+    const matches = namedCities.filter(({ keyLists }) => keyLists.areas.includes(areaPattern));
+    if (matches.length > 0) bestMatches = rankCities(matches, nameKey);
   }
-  return [];
+  return bestMatches;
+}
+
+function searchWords(cities: City[], words: string[]): City[] {
+  const candidates = filterCities(cities, words[0]);
+  const matches = rankCities(candidates, words.join(""));
+  return matches.length > 0 ? matches : searchQualifiedName(candidates, words);
 }
 
 function searchName(cities: City[], query: string): City[] {
@@ -54,24 +70,23 @@ function searchName(cities: City[], query: string): City[] {
   if (words.length === 0) return [];
 
   // The whole query goes first, because a name can start with a title: Tịnh Biên folds to "tinh bien".
-  const matches = rankCities(cities, words.join(""));
-  if (matches.length > 0) return matches;
-
-  const untitledWords = words.join(" ").replace(ADMINISTRATIVE_TITLES, "").split(" ");
-  const untitledMatches = rankCities(cities, untitledWords.join(""));
-  return untitledMatches.length > 0 ? untitledMatches : searchQualifiedName(cities, untitledWords);
+  const matches = searchWords(cities, words);
+  return matches.length > 0 ? matches : searchWords(cities, removeTitles(words));
 }
 
 /**
  * Searches names, aliases, regions and countries in all three languages, best match first. Case, diacritics, spaces
- * and punctuation are ignored. A blank query returns every city. An address without a match, such as "Đống Đa, Hà Nội",
- * is searched by its last part.
+ * and punctuation are ignored. A blank query returns every city. An address such as "Đống Đa, Hà Nội, Việt Nam" loses
+ * its leading parts until the rest matches.
  */
 export function searchCities(query: string): City[] {
   const { cities } = loadCityTable();
   if (query.trim() === "") return cities;
 
-  const matches = searchName(cities, query);
-  const lastCommaIndex = query.lastIndexOf(",");
-  return matches.length > 0 || lastCommaIndex === -1 ? matches : searchName(cities, query.slice(lastCommaIndex + 1));
+  const addressParts = query.split(ADDRESS_SEPARATOR).slice(-MAX_ADDRESS_PART_COUNT);
+  for (let startIndex = 0; startIndex < addressParts.length; startIndex++) {
+    const matches = searchName(cities, addressParts.slice(startIndex).join(" "));
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }
