@@ -1,5 +1,7 @@
 import fc from "fast-check";
 
+import { foldText } from "@/lib/text/folding";
+
 import { getDreamEntries } from "./dreamEntries";
 import { hasOnlyStopWords, searchDreams } from "./dreamSearch";
 
@@ -73,6 +75,11 @@ describe("searchDreams", () => {
   test.each(["north", "south", "en", "zh"] as const)("ranks every entry first for its own %s headword", (field) => {
     const outrankedEntries = entries.filter((entry) => searchKeys(entry[field])[0] !== entry.key);
     expect(outrankedEntries).toEqual([]);
+  });
+
+  test("returns the same entries for a headword without diacritics, with and without an introduction", () => {
+    const headwords = entries.map((entry) => foldText(entry.north));
+    expect(headwords.map((headword) => searchKeys(`nam mo thay ${headword}`))).toEqual(headwords.map(searchKeys));
   });
 
   test("never returns an entry twice", () => {

@@ -14,7 +14,7 @@ type Matcher = (terms: SearchPhrase) => boolean;
 
 /** Returns the entries that match `query` in either region or any language, best first. Ties keep their order. */
 export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[] {
-  const words = splitWords(query);
+  const words = removeIntroduction(splitWords(query));
   const subjectWords = words.filter((word) => !STOP_WORDS.has(word));
   const matchers = [
     ...createPhraseMatchers(words),
@@ -31,6 +31,13 @@ export function searchDreams(entries: DreamEntry[], query: string): DreamEntry[]
 export function hasOnlyStopWords(query: string): boolean {
   const words = splitWords(query);
   return words.length > 0 && words.every((word) => STOP_WORDS.has(word));
+}
+
+/** Removes a leading "mơ thấy", so that a subject which folds to a stop word is kept, as in "mo thay bao" (storm). */
+function removeIntroduction(words: string[]): string[] {
+  const verbIndex = words.map(foldText).indexOf("thay");
+  const hasIntroduction = verbIndex > 0 && words.slice(0, verbIndex + 1).every((word) => STOP_WORDS.has(word));
+  return hasIntroduction ? words.slice(verbIndex + 1) : words;
 }
 
 /** Every matcher needs a word of the entry to start with a word of the query, so one pass discards most entries. */

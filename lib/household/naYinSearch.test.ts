@@ -20,6 +20,7 @@ test.each([
   ["a translated name", "gold in the sea", "haiTrungKim"],
   ["a Vietnamese name in another language", "Hải Trung Kim", "haiTrungKim"],
   ["a spelling variant", "Phúc Đăng Hỏa", "phuDangHoa"],
+  ["a name after a stop word", "mạng Hải Trung Kim", "haiTrungKim"],
   ["a year", "1990", "loBangTho"],
 ])("finds one entry from %s", (_, query, expectedId) => {
   expect(searchIds(query)).toEqual([expectedId]);

@@ -36,6 +36,7 @@ export function createNaYinSearch(listNames: (naYinIndex: number) => string[]): 
 
   return createWordSearch(createEntries(), {
     getText,
+    stopWords: ["tuoi", "sinh", "nam", "mang", "year", "年", "生"],
     matchesDigits: ({ years }, digits) => years.some((year) => String(year).startsWith(digits)),
   });
 }

@@ -7,6 +7,7 @@ const searchHexagrams = createHexagramSearch(({ id }) => vietnameseText.hexagram
 test.each([
   ["khiem", [15]],
   ["Càn", [1]],
+  ["quẻ Càn", [1]],
   ["Cấn", [52]],
   ["khon", [2, 47]],
   ["Hỏa Thủy", [64]],

@@ -6,6 +6,7 @@ import { type Hexagram, HEXAGRAMS } from "./hexagram";
 export function createHexagramSearch(getText: (hexagram: Hexagram) => string): Search<Hexagram> {
   return createWordSearch(HEXAGRAMS, {
     getText,
+    stopWords: ["que", "hexagram", "卦"],
     matchesDigits: ({ kingWenNumber }, digits) => kingWenNumber === Number(digits),
   });
 }

@@ -4,10 +4,11 @@ const NAMES = ["Thuần Càn", "Thuần Cấn", "Thuần Khôn", "Không vọng 
 
 const searchNames = createWordSearch(NAMES, {
   getText: (name) => name,
+  stopWords: ["que"],
   matchesDigits: (name, digits) => NAMES.indexOf(name) === Number(digits),
 });
 
-test.each(["", " \t"])("returns every item for the blank query %j", (query) => {
+test.each(["", " \t", "quẻ"])("returns every item for the query %j, which has no name", (query) => {
   expect(searchNames(query)).toEqual(NAMES);
 });
 
@@ -21,6 +22,7 @@ test.each([
   ["full-width letters", "ｋｈｏｎ"],
   ["an incomplete last word", "thuần kh"],
   ["a different word order", "khôn thuần"],
+  ["a stop word", "Quẻ Thuần Khôn"],
 ])("finds an item from a query with %s", (_, query) => {
   expect(searchNames(query)).toEqual(["Thuần Khôn"]);
 });

@@ -5,6 +5,8 @@ export type Search<Item> = (query: string) => readonly Item[];
 
 interface WordSearchOptions<Item> {
   getText: (item: Item) => string;
+  /** Folded words that people add to a name, such as "que" in "quẻ Càn". */
+  stopWords: string[];
   /** Replaces the text match for a query that contains one number, such as "sinh năm 1990" or "第6卦". */
   matchesDigits: (item: Item, digits: string) => boolean;
 }
@@ -35,7 +37,10 @@ export function createWordSearch<Item>(items: readonly Item[], options: WordSear
     const digits = SINGLE_NUMBER_PATTERN.exec(foldText(query))?.[1];
     if (digits !== undefined) return items.filter((item) => options.matchesDigits(item, digits));
 
-    const isMatch = createMatchers(createPhrase(words)).find((matcher) => texts.some(matcher));
+    const nameWords = words.filter((word) => !options.stopWords.includes(foldText(word)));
+    if (nameWords.length === 0) return items;
+
+    const isMatch = createMatchers(createPhrase(nameWords)).find((matcher) => texts.some(matcher));
     return isMatch ? items.filter((_, index) => isMatch(texts[index])) : [];
   };
 }
