@@ -17,7 +17,7 @@ const services: Services = {
   randomSource: secureRandomSource,
   networkMonitor: deviceNetworkMonitor,
   billing: createStoreBilling(requireNativeModule("StoreBilling")),
-  reminderScheduler: createDeviceReminderScheduler(),
+  reminderScheduler: createDeviceReminderScheduler(deviceClock),
   widgetPublisher: registerWidget(deviceClock),
   AdSlot: PromotionAdSlot,
   Pager: NativePager,

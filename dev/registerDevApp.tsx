@@ -6,6 +6,7 @@ import { secureRandomSource } from "@/services/randomSource";
 import type { Services } from "@/services/services";
 import { useProfileStore } from "@/stores/profileStore";
 
+import { dateClock } from "./fakes/dateClock";
 import { fakeWidgetPublisher } from "./fakes/fakeWidgetPublisher";
 import { createPremiumServices } from "./fakes/premiumServices";
 import { SAMPLE_PROFILES } from "./sampleProfiles";
@@ -16,7 +17,7 @@ export function registerDevApp(
   fakeModes?: Record<string, string>,
 ): void {
   const services: Services = {
-    clock: { getNowMillis: () => Date.now(), getUtcOffsetMinutes: () => -new Date().getTimezoneOffset() },
+    clock: dateClock,
     randomSource: secureRandomSource,
     networkMonitor: deviceNetworkMonitor,
     widgetPublisher: fakeWidgetPublisher,

@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { dateClock } from "@/dev/fakes/dateClock";
+
 import { createDeviceReminderScheduler } from "./deviceReminderScheduler";
 
 /** The system's pending requests by identifier. */
@@ -47,7 +49,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   mockPendingRequests.clear();
   Platform.OS = "ios";
-  scheduler = createDeviceReminderScheduler();
+  scheduler = createDeviceReminderScheduler(dateClock);
 });
 
 test("shows a banner for a reminder that arrives in the foreground", async () => {
@@ -94,6 +96,13 @@ describe("replaceReminders", () => {
     Platform.OS = "android";
     await scheduler.replaceReminders([buildReminder("first", date)], CHANNEL_NAME);
     expect(mockPendingRequests.get("first").trigger).toMatchObject({ type: "date", date: new Date(`${date}T07:30`) });
+  });
+
+  test("schedules local 07:30 in the new zone on Android when Date keeps the old zone", async () => {
+    Platform.OS = "android";
+    const vietnamClock = { getNowMillis: () => Date.UTC(2027, 0, 7), getUtcOffsetMinutes: () => 420 };
+    await createDeviceReminderScheduler(vietnamClock).replaceReminders([buildReminder("first")], CHANNEL_NAME);
+    expect(mockPendingRequests.get("first").trigger.date).toEqual(new Date("2027-01-16T07:30+07:00"));
   });
 
   test("schedules on a channel named channelName on Android", async () => {

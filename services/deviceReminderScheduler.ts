@@ -1,8 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
-import { parseSolarDate } from "@/lib/calendar/solarDate";
+import { MILLIS_PER_MINUTE, parseSolarDate } from "@/lib/calendar/solarDate";
 
+import type { Clock } from "./clock";
 import type { Reminder, ReminderScheduler } from "./reminderScheduler";
 
 const ANDROID_CHANNEL_ID = "reminders";
@@ -26,17 +27,23 @@ async function isPermitted({ status }: Notifications.NotificationPermissionsStat
   return status === "granted" && !(await isChannelBlocked());
 }
 
+/** After the device changes zone, `Date` keeps the old one on Hermes. This moves `localDate` to the zone of `clock`. */
+function applyZoneChange(localDate: Date, clock: Clock): Date {
+  const cachedOffsetMinutes = -new Date(clock.getNowMillis()).getTimezoneOffset();
+  return new Date(localDate.getTime() + (cachedOffsetMinutes - clock.getUtcOffsetMinutes()) * MILLIS_PER_MINUTE);
+}
+
 /**
  * iOS matches a calendar trigger against the wall clock at delivery. Android has no such trigger that fires once, so
  * it gets an instant, for which the `Date` constructor applies the UTC offset in force on that date.
  */
-function createTrigger({ triggerDate, triggerTime }: Reminder): Notifications.NotificationTriggerInput {
+function createTrigger({ triggerDate, triggerTime }: Reminder, clock: Clock): Notifications.NotificationTriggerInput {
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   const { year, month, day } = parseSolarDate(triggerDate);
   const [hour, minute] = triggerTime.split(":").map(Number);
-  return Platform.OS === "ios"
-    ? { type: CALENDAR, year, month, day, hour, minute }
-    : { type: DATE, date: new Date(year, month - 1, day, hour, minute), channelId: ANDROID_CHANNEL_ID };
+  if (Platform.OS === "ios") return { type: CALENDAR, year, month, day, hour, minute };
+  const date = applyZoneChange(new Date(year, month - 1, day, hour, minute), clock);
+  return { type: DATE, date, channelId: ANDROID_CHANNEL_ID };
 }
 
 /** Android may deliver an alarm up to an hour late. Until then its request is pending, with its instant in `value`. */
@@ -45,7 +52,7 @@ function isOverdue({ trigger }: Notifications.NotificationRequest): boolean {
 }
 
 /** A request replaces the pending one with its identifier, so a run that is interrupted loses no current reminder. */
-async function replacePendingRequests(reminders: Reminder[], channelName: string): Promise<void> {
+async function replacePendingRequests(reminders: Reminder[], channelName: string, clock: Clock): Promise<void> {
   if (Platform.OS === "android") {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, { name: channelName, importance });
@@ -64,7 +71,7 @@ async function replacePendingRequests(reminders: Reminder[], channelName: string
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { targetDate } },
-      trigger: createTrigger(reminder),
+      trigger: createTrigger(reminder, clock),
     });
   }
 }
@@ -84,7 +91,7 @@ function subscribeToTaps(onTap: (targetDate: string) => void): () => void {
 }
 
 /** Schedules local notifications only: no push token is ever requested. */
-export function createDeviceReminderScheduler(): ReminderScheduler {
+export function createDeviceReminderScheduler(clock: Clock): ReminderScheduler {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   let lastReplacement = Promise.resolve();
 
@@ -95,7 +102,7 @@ export function createDeviceReminderScheduler(): ReminderScheduler {
     openSystemSettings: () => Linking.openSettings(),
     replaceReminders: (reminders, channelName) => {
       lastReplacement = Promise.allSettled([lastReplacement]).then(() =>
-        replacePendingRequests(reminders, channelName),
+        replacePendingRequests(reminders, channelName, clock),
       );
       return lastReplacement;
     },
