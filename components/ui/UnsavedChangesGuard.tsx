@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { type NavigationAction, StackActions, usePreventRemove, useRoute } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,8 +9,13 @@ import { ConfirmSheet } from "./ConfirmSheet";
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    // A tap on the widget also removes covered screens, and iOS presents no sheet from a covered screen.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(data.action);
+  });
 
   if (blockedAction === null) return null;
   return (

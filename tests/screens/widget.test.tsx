@@ -132,4 +132,23 @@ describe("a tap on the widget", () => {
 
     expectCurrentDay();
   });
+
+  describe("with an unsaved form below the top screen", () => {
+    beforeEach(async () => {
+      await renderApp("/profile-editor");
+      await typeText("Tên", "Minh");
+      await openUrl("/history");
+      await openUrl("/open-today");
+    });
+
+    test("shows that form", () => {
+      expect(screen).toHavePathname("/profile-editor");
+    });
+
+    test("shows the current day once the user discards it", async () => {
+      await pressButton("Bỏ thay đổi");
+
+      expectCurrentDay();
+    });
+  });
 });
