@@ -28,6 +28,7 @@ function BirthYearFields({ entry, updateEntry }: PersonInputState): ReactNode {
             error={error === null || error === "incomplete" ? undefined : t(`person.errors.${error}`)}
             keyboardType="number-pad"
             returnKeyType="done"
+            inputAccessoryViewButtonLabel={t("common:actions.done")}
           />
         </View>
         <View className="flex-1">

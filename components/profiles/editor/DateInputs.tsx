@@ -32,6 +32,7 @@ export function DateInputs({ value, hasError, onChange }: DateInputsProps): Reac
             hasError={hasError}
             inputMode="numeric"
             returnKeyType={index === lastIndex ? "done" : "next"}
+            inputAccessoryViewButtonLabel={t(index === lastIndex ? "actions.done" : "actions.next")}
             submitBehavior={index === lastIndex ? "blurAndSubmit" : "submit"}
             onChangeText={(text) => onChange({ [unit]: text })}
             onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
