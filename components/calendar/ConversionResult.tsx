@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/hooks/useFormatters";
 import { computeDayAlmanac } from "@/lib/almanac/dayAlmanac";
 import { convertSolarToLunar, getLunarMonthDayCount, MAX_LUNAR_DAY } from "@/lib/calendar/lunarCalendar";
-import { findHistoricalLunarDate } from "@/lib/profiles/historicalCalendar";
+import { findChineseLunarDate } from "@/lib/profiles/chineseCalendar";
 import { SOUTH_VIETNAM_ZONE_ID } from "@/lib/timezone/vietnamZones";
 
 export function ConversionResult({ date }: { date: string }): ReactNode {
@@ -20,8 +20,8 @@ export function ConversionResult({ date }: { date: string }): ReactNode {
   const { stemBranch, rating } = computeDayAlmanac(date);
   const lunarDate = convertSolarToLunar(date);
   const isLongMonth = getLunarMonthDayCount(lunarDate) === MAX_LUNAR_DAY;
-  // The South kept the historical calendar longest, so its period includes the North's.
-  const historicalDate = findHistoricalLunarDate(date, SOUTH_VIETNAM_ZONE_ID);
+  // The South kept the Chinese calendar longest, so its period includes the North's.
+  const chineseDate = findChineseLunarDate(date, SOUTH_VIETNAM_ZONE_ID);
   return (
     <>
       <Card className="gap-1">
@@ -40,9 +40,7 @@ export function ConversionResult({ date }: { date: string }): ReactNode {
           <Chip label={t(isLongMonth ? "converter.longMonth" : "converter.shortMonth")} />
         </ChipGroup>
       </Card>
-      {historicalDate && (
-        <Notice message={t("converter.historicalDate", { lunarDate: formatLunarDate(historicalDate) })} />
-      )}
+      {chineseDate && <Notice message={t("converter.chineseDate", { lunarDate: formatLunarDate(chineseDate) })} />}
       <Button label={t("converter.openDay")} onPress={() => openDay(date)} />
       <Button variant="tinted" label={t("converter.addEvent")} onPress={() => openEventEditor({ date })} />
     </>

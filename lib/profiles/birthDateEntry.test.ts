@@ -43,7 +43,7 @@ describe("resolveBirthDateEntry", () => {
     expect(resolveBirthDateEntry(buildEntry("lunar", "1/4/2020", { leap }), null).date).toBe(expectedDate);
   });
 
-  test("rejects day 30 of a short leap month that only the calendar then in use had", () => {
+  test("rejects day 30 of a short leap month that only the Chinese calendar had", () => {
     const entry = buildEntry("lunar", "30/2/1917", { leap: true });
 
     expect(resolveBirthDateEntry(entry, null).error).toBe("nonexistentDay");
@@ -54,8 +54,8 @@ describe("resolveBirthDateEntry", () => {
   });
 
   test.each([
-    ["historical", "1968-01-30"],
-    ["current", "1968-01-29"],
+    ["chinese", "1968-01-30"],
+    ["vietnamese", "1968-01-29"],
   ])("resolves lunar 1/1/1968 in Saigon by the %s calendar to %s", (calendarVersion, expectedDate) => {
     const entry = buildEntry("lunar", "1/1/1968", { calendarVersion });
 
@@ -74,7 +74,7 @@ describe("isRepeatedMonth", () => {
     expect(isRepeatedMonth(buildEntry(calendar, text), null)).toBe(expected);
   });
 
-  test("recognizes month 7 of 1938, which only the calendar then in use repeated", () => {
+  test("recognizes month 7 of 1938, which only the Chinese calendar repeated", () => {
     expect(isRepeatedMonth(buildEntry("lunar", "/7/1938"), "Asia/Hanoi")).toBe(true);
   });
 });
@@ -84,7 +84,7 @@ describe("switchEntryCalendar", () => {
     const dates = fc.nat(countDaysBetween(MIN_DATE, MAX_DATE)).map((dayCount) => addDays(MIN_DATE, dayCount));
 
     fc.assert(
-      fc.property(dates, fc.constantFrom("Asia/Hanoi", "Asia/Ho_Chi_Minh", null), (date, zoneId) => {
+      fc.property(dates, fc.constantFrom("Asia/Hanoi", "Asia/Ho_Chi_Minh", "Asia/Shanghai", null), (date, zoneId) => {
         const lunarEntry = switchEntryCalendar(createBirthDateEntry(date, "solar", zoneId), "lunar", zoneId);
         expect(resolveBirthDateEntry(lunarEntry, zoneId).date).toBe(date);
       }),

@@ -10,10 +10,10 @@ import { foldText } from "@/lib/text/folding";
 
 import {
   type CalendarVersion,
-  findHistoricalLunarDate,
+  findChineseLunarDate,
   listSolarDateOptions,
   type SolarDateOption,
-} from "./historicalCalendar";
+} from "./chineseCalendar";
 
 export const CALENDARS = ["solar", "lunar"] as const;
 export type Calendar = (typeof CALENDARS)[number];
@@ -46,7 +46,7 @@ export const EMPTY_BIRTH_DATE_ENTRY: BirthDateEntry = {
   month: "",
   year: "",
   leap: false,
-  calendarVersion: "historical",
+  calendarVersion: "chinese",
 };
 
 const YEAR_DIGIT_COUNT = 4;
@@ -103,7 +103,7 @@ export function createBirthDateEntry(date: string, calendar: Calendar, zoneId: s
   const { year, month, day, leap } =
     calendar === "solar"
       ? { ...parseSolarDate(date), leap: false }
-      : (findHistoricalLunarDate(date, zoneId) ?? convertSolarToLunar(date));
+      : (findChineseLunarDate(date, zoneId) ?? convertSolarToLunar(date));
   return { ...EMPTY_BIRTH_DATE_ENTRY, calendar, day: String(day), month: String(month), year: String(year), leap };
 }
 

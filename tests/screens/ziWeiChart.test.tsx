@@ -119,7 +119,7 @@ describe("the Zi Wei chart", () => {
     expect(screen.getByText(t("ziwei:conventions.canhTransformations"))).toBeOnTheScreen();
   });
 
-  test("states the lunar date of the historical calendar when it differs", async () => {
+  test("states the lunar date of the Chinese calendar when it differs", async () => {
     await renderChart("ziwei", { ...SAIGON, birthDate: "1968-01-30" });
 
     expect(screen.getByText(/ghi ngày sinh là 1\/1 năm Mậu Thân/)).toBeOnTheScreen();

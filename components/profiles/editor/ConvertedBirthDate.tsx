@@ -9,7 +9,7 @@ import { useCurrentDate } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { convertSolarToLunar } from "@/lib/calendar/lunarCalendar";
 import type { BirthDateResolution } from "@/lib/profiles/birthDateEntry";
-import { findHistoricalLunarDate } from "@/lib/profiles/historicalCalendar";
+import { findChineseLunarDate } from "@/lib/profiles/chineseCalendar";
 import { getDraftZoneId } from "@/lib/profiles/profileDraft";
 
 import type { DraftFieldsProps } from "./draftFieldsProps";
@@ -24,7 +24,7 @@ export function ConvertedBirthDate(props: DraftFieldsProps & { resolution: Birth
 
   if (date === null) return null;
   const lunarDateText = formatLunarDate(convertSolarToLunar(date));
-  const historicalLunarDate = findHistoricalLunarDate(date, getDraftZoneId(draft));
+  const chineseLunarDate = findChineseLunarDate(date, getDraftZoneId(draft));
   return (
     <>
       <Text variant="bodyStrong" color="lunar">
@@ -47,11 +47,11 @@ export function ConvertedBirthDate(props: DraftFieldsProps & { resolution: Birth
           ))}
         </View>
       )}
-      {historicalLunarDate && (
+      {chineseLunarDate && (
         <Notice
-          message={t("birthDate.historicalLunarDate", {
-            historicalDate: formatLunarDate(historicalLunarDate),
-            currentDate: lunarDateText,
+          message={t("birthDate.chineseLunarDate", {
+            chineseDate: formatLunarDate(chineseLunarDate),
+            vietnameseDate: lunarDateText,
           })}
         />
       )}
