@@ -11,7 +11,7 @@ import { ScreenList } from "@/components/ui/List";
 import { StorageNotice } from "@/components/ui/StorageNotice";
 import { Text } from "@/components/ui/Text";
 import { SearchField } from "@/components/ui/TextField";
-import { deleteProfile, type Profile, useProfileStore } from "@/stores/profileStore";
+import { deleteProfile, type Profile, selectProfile, useProfileStore } from "@/stores/profileStore";
 
 import { NoMatchingProfile } from "./NoMatchingProfile";
 import { ProfileCard } from "./ProfileCard";
@@ -20,7 +20,7 @@ import { useProfileSearch } from "./useProfileSearch";
 export function ProfileList(): ReactNode {
   const { t } = useTranslation(["profiles", "common"]);
   const profileState = useProfileStore();
-  const addProfile = useAddProfile();
+  const addProfile = useAddProfile(selectProfile);
   const { isSearchable, matches, fieldProps } = useProfileSearch(profileState.items);
   const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
   return (

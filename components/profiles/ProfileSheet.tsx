@@ -36,7 +36,7 @@ function ProfileOption({ profile, ...rowProps }: ProfileOptionProps): ReactNode 
 export function ProfileSheet(props: ProfileChoiceProps & { title: string; onClose: () => void }): ReactNode {
   const { title, profileId, excludedId, onSelect, onSelectNone, onClose } = props;
   const { t } = useTranslation("profiles");
-  const addProfile = useAddProfile();
+  const addProfile = useAddProfile(onSelect);
   const { isSearchable, matches, fieldProps } = useProfileSearch(useProfiles());
   const profiles = matches.filter((profile) => profile.id !== excludedId);
 

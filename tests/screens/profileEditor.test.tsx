@@ -1,18 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { chooseCity, fillProfileForm, searchCity, typeBirthDate } from "@/tests/support/profileForm";
 import { SAIGON, SAN_JOSE } from "@/tests/support/profiles";
 import { advanceTime, renderApp, restartApp } from "@/tests/support/renderApp";
 import { readStoredRecords, seedProfile } from "@/tests/support/storage";
-import {
-  enterTime,
-  openField,
-  pressButton,
-  pressText,
-  selectOption,
-  setSwitch,
-  typeText,
-} from "@/tests/support/userActions";
+import { enterTime, pressButton, selectOption, setSwitch, typeText } from "@/tests/support/userActions";
 
 const AMBIGUOUS_BIRTH = { ...SAN_JOSE, birthDate: "2021-11-07", birthTime: "01:30" };
 
@@ -27,30 +20,9 @@ async function openStoredProfile(overrides) {
   await pressButton("Sửa hồ sơ Minh");
 }
 
-async function typeBirthDate(dayMonthYear) {
-  const [day, month, year] = dayMonthYear.split("/");
-  await typeText("Ngày", day);
-  await typeText("Tháng", month);
-  await typeText("Năm", year);
-}
-
-async function searchCity(query) {
-  await openField("Nơi sinh");
-  await typeText("Tìm thành phố, tỉnh hoặc nước", query);
-}
-
-async function chooseCity(cityName) {
-  await searchCity(cityName);
-  await pressText(cityName);
-}
-
 async function fillNewProfile(url) {
   await openNewProfile(url);
-  await typeText("Tên", " Lan ");
-  await selectOption("Giới tính", "female");
-  await chooseCity("TP. Hồ Chí Minh");
-  await typeBirthDate("15/6/1970");
-  await enterTime("Giờ sinh", "10:05");
+  await fillProfileForm();
 }
 
 describe("saving", () => {
@@ -226,7 +198,7 @@ describe("the birth date", () => {
     expect(screen.getByText("Dương lịch: Thứ Bảy, 23/5/2020")).toBeOnTheScreen();
   });
 
-  test("shows both lunar dates when the historical calendar differs", async () => {
+  test("shows both lunar dates when the Chinese calendar differs", async () => {
     await openStoredProfile({ ...SAIGON, birthDate: "1968-01-29" });
 
     expect(screen.getByText(/30\/12 năm Đinh Mùi.*1\/1 năm Mậu Thân/)).toBeOnTheScreen();

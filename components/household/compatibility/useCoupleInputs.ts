@@ -8,7 +8,6 @@ import { type PersonInputState, usePersonInput } from "../usePersonInput";
 export function useCoupleInputs(): [PersonInputState, PersonInputState] {
   const profiles = useProfiles();
   const selectedProfile = useSelectedProfile();
-  const otherProfile = profiles.find((profile) => profile !== selectedProfile);
   const [firstProfileId, setFirstProfileId] = useState<string | null>(null);
   const [secondProfileId, setSecondProfileId] = useState<string | null>(null);
 
@@ -16,7 +15,9 @@ export function useCoupleInputs(): [PersonInputState, PersonInputState] {
     profile: profiles.find(({ id }) => id === firstProfileId) ?? selectedProfile,
     onSelectProfile: setFirstProfileId,
   });
-  const unusedSelectedProfile = firstInput.entry.source === "birthYear" ? selectedProfile : null;
+  const firstProfile = firstInput.person?.profile;
+  const otherProfile = profiles.find((profile) => profile !== selectedProfile && profile !== firstProfile);
+  const unusedSelectedProfile = selectedProfile === firstProfile ? null : selectedProfile;
   const secondInput = usePersonInput({
     profile: profiles.find(({ id }) => id === secondProfileId) ?? otherProfile ?? unusedSelectedProfile,
     onSelectProfile: setSecondProfileId,

@@ -6,7 +6,7 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { ProfileLimitError } from "@/lib/premium/profileLimit";
 import type { ProfileFields } from "@/lib/profiles/profileFields";
 import { useServices } from "@/providers/ServicesContext";
-import { type Profile, saveProfile, selectProfile } from "@/stores/profileStore";
+import { type Profile, saveProfile } from "@/stores/profileStore";
 
 interface ProfileSave {
   saveFields: (fields: ProfileFields) => Promise<void>;
@@ -15,7 +15,7 @@ interface ProfileSave {
   hasFailed: boolean;
 }
 
-/** Saves over `storedProfile`, or creates and selects a profile when it is null, and then closes the editor. */
+/** Saves over `storedProfile`, or creates a profile when it is null, and then closes the editor. */
 export function useProfileSave(storedProfile: Profile | null): ProfileSave {
   const { clock, randomSource } = useServices();
   // One id per editor, so that a repeated save cannot create a second profile.
@@ -26,7 +26,6 @@ export function useProfileSave(storedProfile: Profile | null): ProfileSave {
     const updatedAt = new Date(clock.getNowMillis()).toISOString();
     try {
       await saveProfile({ ...fields, id, createdAt: storedProfile?.createdAt ?? updatedAt, updatedAt });
-      if (storedProfile === null) selectProfile(id);
       setIsSaved(true);
     } catch (error) {
       if (!(error instanceof ProfileLimitError)) throw error;
