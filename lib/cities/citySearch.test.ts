@@ -32,14 +32,18 @@ describe("searchCities", () => {
     ["tỉnh Nghệ An", "Vinh"],
     ["huyện Củ Chi", "Cu Chi"],
     ["TP Hà Tĩnh, Việt Nam", "Ha Tinh"],
+    ["TX Mỹ Hào", "My Hao"],
     ["Can Tho City", "Can Tho"],
     ["北京市", "Beijing"],
   ])("ignores the administrative title in %p", (query, expectedName) => {
     expect(searchEnglishNames(query)[0]).toBe(expectedName);
   });
 
-  test("keeps a title that is part of a name", () => {
-    expect(searchEnglishNames("tinh bien")[0]).toBe("Tinh Bien");
+  test.each([
+    ["tinh bien", "Tinh Bien"],
+    ["Honiara Quần đảo Solomon", "Honiara"],
+  ])("keeps the word of %p that folds to a title", (query, expectedName) => {
+    expect(searchEnglishNames(query)[0]).toBe(expectedName);
   });
 
   test.each([
@@ -58,8 +62,20 @@ describe("searchCities", () => {
     ["Hải Hậu, Nam Định, Việt Nam", "Nam Dinh"],
     ["Cái Bè, Tiền Giang, Việt Nam", "My Tho"],
     ["12 Lê Lợi, Bến Nghé, Quận 1, TP.HCM, Việt Nam", "Ho Chi Minh City"],
+    ["Mỹ Hòa, Long Xuyên, An Giang", "Long Xuyen"],
+    ["Phường Phú Thọ, TP. Hồ Chí Minh", "Ho Chi Minh City"],
+    ["Khánh Hòa, Ninh Bình", "Ninh Binh"],
     ["海淀区，北京市", "Beijing"],
-  ])("searches the address %p by its first known part", (query, expectedName) => {
+  ])("searches the address %p without its unknown leading parts", (query, expectedName) => {
+    expect(searchEnglishNames(query)[0]).toBe(expectedName);
+  });
+
+  test.each([
+    ["Hong Kong, China", "Hong Kong"],
+    ["Erfurt, Thuringia, Germany", "Erfurt"],
+    ["北京市，中国", "Beijing"],
+    ["Hà Nội, VN", "Hanoi"],
+  ])("searches the address %p by its first part when the rest names no region", (query, expectedName) => {
     expect(searchEnglishNames(query)[0]).toBe(expectedName);
   });
 
