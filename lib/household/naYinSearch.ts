@@ -1,5 +1,6 @@
 import { getYearNaYinIndex, NA_YIN_IDS } from "@/lib/calendar/naYin";
 import { MAX_YEAR, MIN_YEAR } from "@/lib/calendar/solarDate";
+import { foldText } from "@/lib/text/folding";
 import { createWordSearch, type Search } from "@/lib/text/wordSearch";
 
 type NaYinId = (typeof NA_YIN_IDS)[number];
@@ -13,6 +14,13 @@ const SPELLING_VARIANTS: Partial<Record<NaYinId, string>> = {
   thoaXuyenKim: "xoa xuyen kim",
 };
 
+/** Kỷ, Quý, Tý and Tỵ are also written with "i". The keys are folded. */
+const STEM_BRANCH_SPELLINGS = new Map([
+  ["ki", "ky"],
+  ["qui", "quy"],
+  ["ti", "ty"],
+]);
+
 export interface NaYinEntry {
   naYinIndex: number;
   /** The lunar years in 1900–2100 that have this Na Yin, ascending. */
@@ -25,6 +33,10 @@ function createEntries(): NaYinEntry[] {
   return entries;
 }
 
+function normalizeSpelling(query: string): string {
+  return query.replace(/\S+/g, (word) => STEM_BRANCH_SPELLINGS.get(foldText(word)) ?? word);
+}
+
 /** Returns a search over the 30 entries, by the leading digits of a year or by the words of `listNames(naYinIndex)`. */
 export function createNaYinSearch(listNames: (naYinIndex: number) => string[]): Search<NaYinEntry> {
   function getText({ naYinIndex }: NaYinEntry): string {
@@ -34,9 +46,10 @@ export function createNaYinSearch(listNames: (naYinIndex: number) => string[]): 
     return [...listNames(naYinIndex), vietnameseName, SPELLING_VARIANTS[id] ?? ""].join(" ");
   }
 
-  return createWordSearch(createEntries(), {
+  const searchEntries = createWordSearch(createEntries(), {
     getText,
     stopWords: ["tuoi", "sinh", "nam", "mang", "year", "年", "生"],
     matchesDigits: ({ years }, digits) => years.some((year) => String(year).startsWith(digits)),
   });
+  return (query) => searchEntries(normalizeSpelling(query));
 }

@@ -120,11 +120,17 @@ describe("Eight Mansions", () => {
 });
 
 describe("Na Yin list", () => {
-  test.each(["1990", "Canh Ngọ"])("filters the list to one entry for %j", async (query) => {
+  test.each([
+    ["1990", "Lộ Bàng Thổ"],
+    ["Canh Ngọ", "Lộ Bàng Thổ"],
+    ["tuổi Canh Ngọ", "Lộ Bàng Thổ"],
+    ["Kỉ Tị", "Đại Lâm Mộc"],
+    ["qui hoi", "Đại Hải Thủy"],
+  ])("filters the list for %j to %s", async (query, expectedName) => {
     await renderApp("/na-yin");
     await typeText(NA_YIN_SEARCH_LABEL, query);
     const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);
-    expect(headings).toEqual(["Nạp âm", "Lộ Bàng Thổ"]);
+    expect(headings).toEqual(["Nạp âm", expectedName]);
   });
 
   test("marks a profile on the entry of its lunar birth year", async () => {
