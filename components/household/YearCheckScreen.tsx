@@ -30,19 +30,20 @@ interface YearCheckScreenProps {
   ResultComponent: ComponentType<YearCheckResultProps>;
 }
 
-/** A check of one person in one lunar year, which is initially the current one. */
+/** A check of one person in one lunar year, which is the current one until the user chooses another. */
 export function YearCheckScreen({ title, personTitle, color, ResultComponent }: YearCheckScreenProps): ReactNode {
   const { t } = useTranslation("household");
   const input = usePersonInput({ profile: useSelectedProfile(), onSelectProfile: selectProfile });
   const currentLunarYear = convertSolarToLunar(clampDate(useCurrentDate())).year;
+  const [chosenYear, setChosenYear] = useState<number | null>(null);
   // January 1900 is in the lunar year 1899, which the year field does not offer.
-  const [targetYear, setTargetYear] = useState(Math.max(currentLunarYear, MIN_YEAR));
+  const targetYear = chosenYear ?? Math.max(currentLunarYear, MIN_YEAR);
   const scrollRef = useRef<ScrollView>(null);
   const { person } = input;
   const isBeforeBirth = person !== null && targetYear < person.birthLunarYear;
 
   function showYear(lunarYear: number): void {
-    setTargetYear(lunarYear);
+    setChosenYear(lunarYear);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -54,7 +55,7 @@ export function YearCheckScreen({ title, personTitle, color, ResultComponent }: 
       result={person && <ResultComponent person={person} targetYear={targetYear} onSelectYear={showYear} />}
     >
       <PersonInput title={personTitle} color={color} input={input} />
-      <TargetYearField year={targetYear} onChange={setTargetYear} />
+      <TargetYearField year={targetYear} onChange={setChosenYear} />
     </CheckScreen>
   );
 }

@@ -18,9 +18,11 @@ export function useSelectedDate(currentDate: string): { date: string; selectDate
     setPreviousDateParameter(dateParameter);
     if (dateParameter) setSelection(dateParameter);
   }
+  // A selected date that is or becomes the current date advances from then on.
+  if (selection === currentDate && !dateParameter) setSelection(TODAY);
 
   function selectDate(date: string): void {
-    setSelection(date === currentDate ? TODAY : date);
+    setSelection(date);
     // Clearing the parameter lets the same link take effect again.
     if (dateParameter) navigation.setParams({ date: undefined });
   }

@@ -57,7 +57,8 @@ export function SolarReturnView({ profile }: { profile: Profile }): ReactNode {
   const { describePlacement } = usePlacementText();
   const birthYear = parseSolarDate(profile.birthDate).year;
   const currentYear = parseSolarDate(useCurrentDate()).year;
-  const [year, setYear] = useState(clampNumber(currentYear, birthYear, MAX_YEAR));
+  const [chosenYear, setChosenYear] = useState<number | null>(null);
+  const year = chosenYear ?? clampNumber(currentYear, birthYear, MAX_YEAR);
   const chart = computeSolarReturnChart(profile, year);
 
   return (
@@ -66,7 +67,7 @@ export function SolarReturnView({ profile }: { profile: Profile }): ReactNode {
         label={t("solarReturn.year")}
         options={createNumberOptions(birthYear, MAX_YEAR)}
         value={year}
-        onChange={setYear}
+        onChange={setChosenYear}
       />
       <ChartWheel
         chart={chart}

@@ -25,7 +25,8 @@ export function PalaceExplorer({ name, chart }: { name: string; chart: ZiWeiChar
   const { formatYearName } = useFormatters();
   const currentLunarYear = convertSolarToLunar(clampDate(useCurrentDate())).year;
   const { firstYear, lastYear } = getCycleYearRange(chart);
-  const [lunarYear, setLunarYear] = useState(clampNumber(currentLunarYear, firstYear, lastYear));
+  const [chosenYear, setChosenYear] = useState<number | null>(null);
+  const lunarYear = chosenYear ?? clampNumber(currentLunarYear, firstYear, lastYear);
   const [pressedBranch, setPressedBranch] = useState<number | null>(null);
 
   const annualCycle = useMemo(() => computeAnnualCycle(chart, lunarYear), [chart, lunarYear]);
@@ -34,10 +35,13 @@ export function PalaceExplorer({ name, chart }: { name: string; chart: ZiWeiChar
   const palace = palaces[pressedBranch ?? decadeBranch ?? chart.lifePalace];
   const { opposite, trines } = getRelatedBranches(palace.branch);
 
-  const selectLunarYear = useCallback((year: number): void => {
-    setLunarYear(year);
-    setPressedBranch(null);
-  }, []);
+  const selectLunarYear = useCallback(
+    (year: number): void => {
+      setChosenYear(year);
+      setPressedBranch(null);
+    },
+    [setChosenYear, setPressedBranch],
+  );
 
   return (
     <>

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { MILLIS_PER_MINUTE } from "@/lib/calendar/solarDate";
 import { NativePager } from "@/services/NativePager";
 import { createPagerDriver } from "@/tests/support/pagerActions";
-import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
+import { advanceTime, renderApp, resumeApp, returnToForeground } from "@/tests/support/renderApp";
 import { enterDate, openUrl, pressElement, pressText } from "@/tests/support/userActions";
 
 const DATE_HEADING = /^(Thứ \S+|Chủ Nhật), /;
@@ -168,10 +168,17 @@ describe("the clock", () => {
     expectVisibleDate("6/1/2027");
   });
 
+  test("advances a selected future date once it has become the current date", async () => {
+    const pager = await renderPager("/", { now: ONE_MINUTE_TO_MIDNIGHT });
+    await pager.swipePages(1);
+    await advanceTime(MILLIS_PER_MINUTE);
+    await resumeApp("2027-01-09T10:00:00+07:00");
+    expectVisibleDate("9/1/2027");
+  });
+
   test("advances the date on return to the foreground", async () => {
     await renderApp("/");
-    jest.setSystemTime(new Date("2027-01-09T10:00:00+07:00"));
-    await returnToForeground();
+    await resumeApp("2027-01-09T10:00:00+07:00");
     expectVisibleDate("9/1/2027");
   });
 

@@ -1,7 +1,7 @@
 /** Expected positions and orbs are from astronomy-engine 2.1.19. */
 import { screen } from "@testing-library/react-native";
 
-import { advanceTime } from "@/tests/support/renderApp";
+import { advanceTime, resumeApp } from "@/tests/support/renderApp";
 import { enterDate, pressText, selectOption } from "@/tests/support/userActions";
 import { MOON_INGRESS_BIRTH } from "@/tests/support/westernBirths";
 import {
@@ -75,6 +75,14 @@ describe("the solar return", () => {
     await renderWesternChart("solarReturn", { birthDate: "1985-11-18", birthTime: "08:20" });
 
     expect(screen.getByText("12:43, 18/11/2027 (UTC+7)")).toBeOnTheScreen();
+  });
+
+  test("advances its default year at New Year", async () => {
+    await renderWesternChart("solarReturn", { birthDate: "1985-11-18", birthTime: "08:20" });
+
+    await resumeApp("2028-01-01T08:00:00+07:00");
+
+    expect(screen.getByText(/\/11\/2028 /)).toBeOnTheScreen();
   });
 
   test("of the birth year shows the readings of the natal ascendant and the Sun's natal house", async () => {

@@ -3,12 +3,20 @@ import { screen } from "@testing-library/react-native";
 
 import { AN_PROFILE, BIRTH_YEAR_LABEL } from "@/tests/support/household";
 import { buildProfile } from "@/tests/support/profiles";
-import { renderApp, renderWithProfiles } from "@/tests/support/renderApp";
+import { renderApp, renderWithProfiles, resumeApp } from "@/tests/support/renderApp";
 import { pressElement, selectOption, typeText } from "@/tests/support/userActions";
 
 const TARGET_YEAR_LABEL = "Năm xem (âm lịch)";
 
 describe("house building", () => {
+  test("advances its default year at Tết", async () => {
+    await renderWithProfiles("/house-building", [AN_PROFILE]);
+
+    await resumeApp("2027-02-06T08:00:00+07:00");
+
+    expect(screen.getByText("Tuổi Kỷ Tỵ 1989 · 39 tuổi mụ")).toBeOnTheScreen();
+  });
+
   test("shows the outcome of each rule", async () => {
     await renderApp("/house-building");
     await typeText(BIRTH_YEAR_LABEL, "1988");

@@ -2,9 +2,18 @@ import { screen, within } from "@testing-library/react-native";
 
 import { getPalaceCell, REFERENCE_BIRTH, renderChart } from "@/tests/support/charts";
 import { SAIGON } from "@/tests/support/profiles";
+import { resumeApp } from "@/tests/support/renderApp";
 import { pressElement, pressText, selectOption } from "@/tests/support/userActions";
 
 describe("the Zi Wei chart", () => {
+  test("advances its default year at Tết", async () => {
+    await renderChart("ziwei", REFERENCE_BIRTH);
+
+    await resumeApp("2027-02-06T08:00:00+07:00");
+
+    expect(screen.getByText(/Năm Đinh Mùi: 52 tuổi mụ/)).toBeOnTheScreen();
+  });
+
   test("opens on the palace of the current decade", async () => {
     const { t } = await renderChart("ziwei", REFERENCE_BIRTH);
 

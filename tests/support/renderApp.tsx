@@ -53,3 +53,9 @@ export async function returnToForeground() {
   });
   await advanceTime();
 }
+
+/** Returns to the foreground at the ISO instant `now`. */
+export async function resumeApp(now) {
+  jest.setSystemTime(new Date(now));
+  await returnToForeground();
+}
