@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CreateProfilePrompt } from "@/components/profiles/CreateProfilePrompt";
@@ -12,7 +13,8 @@ import { SynastryReading } from "./SynastryReading";
 export function SynastryView({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation("western");
   const otherProfiles = useProfiles().filter(({ id }) => id !== profile.id);
-  const [partnerId, setPartnerId] = useState<string | null>(null);
+  // A route parameter is kept when the birth data of `profile` changes and this view mounts again.
+  const { partnerId } = useLocalSearchParams();
   if (otherProfiles.length === 0) return <CreateProfilePrompt />;
 
   const partner = otherProfiles.find(({ id }) => id === partnerId) ?? otherProfiles[0];
@@ -22,7 +24,7 @@ export function SynastryView({ profile }: { profile: Profile }): ReactNode {
         label={t("synastry.partner")}
         profileId={partner.id}
         excludedId={profile.id}
-        onSelect={setPartnerId}
+        onSelect={(id) => router.setParams({ partnerId: id })}
       />
       <SynastryReading profile={profile} partner={partner} />
     </>

@@ -1,6 +1,7 @@
 /** Expected positions and orbs are from astronomy-engine 2.1.19. */
 import { screen, within } from "@testing-library/react-native";
 
+import { editBirthTime } from "@/tests/support/charts";
 import { seedProfile } from "@/tests/support/storage";
 import { openField, pressButton, pressElement, pressText } from "@/tests/support/userActions";
 import { ARIES_BIRTH, MOON_INGRESS_BIRTH } from "@/tests/support/westernBirths";
@@ -41,6 +42,18 @@ describe("synastry", () => {
 
     await openField("So với");
     await pressText("Yến");
+
+    expect(screen.getByText("Hàng: Minh · Cột: Yến")).toBeOnTheScreen();
+  });
+
+  test("keeps the chosen partner after the birth time changes", async () => {
+    await seedPartner("Vy");
+    await seedPartner("Yến");
+    await renderWesternChart("synastry");
+    await openField("So với");
+    await pressText("Yến");
+
+    await editBirthTime("09:30");
 
     expect(screen.getByText("Hàng: Minh · Cột: Yến")).toBeOnTheScreen();
   });
