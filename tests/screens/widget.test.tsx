@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { NativePager } from "@/services/NativePager";
+import { QUESTION_LABEL } from "@/tests/support/divination";
 import { createPagerDriver } from "@/tests/support/pagerActions";
 import { advanceTime, renderApp, returnToForeground } from "@/tests/support/renderApp";
 import { openUrl, pressButton, typeText } from "@/tests/support/userActions";
@@ -131,6 +132,18 @@ describe("a tap on the widget", () => {
     await pressButton("Bỏ thay đổi");
 
     expectCurrentDay();
+  });
+
+  test("shows a covered unsaved form once the user discards the form above it", async () => {
+    await renderApp("/iching");
+    await typeText(QUESTION_LABEL, "Có nên đi không?");
+    await openUrl("/profile-editor");
+    await typeText("Tên", "Minh");
+    await openUrl("/open-today");
+
+    await pressButton("Bỏ thay đổi");
+
+    expect(screen).toHavePathname("/iching");
   });
 
   describe("with an unsaved form below the top screen", () => {
