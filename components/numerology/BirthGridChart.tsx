@@ -54,7 +54,7 @@ function GridCell({ digit, occurrenceCount }: { digit: Digit; occurrenceCount: n
   return (
     <View className="flex-1 items-center justify-center border border-subtle">
       {occurrenceCount > 0 ? (
-        <View className="h-11 min-w-11 items-center justify-center rounded-full bg-numerology px-1">
+        <View className="h-11 min-w-11 items-center justify-center rounded-full bg-numerology px-2">
           <Text variant="figure" color="canvas" maxFontSizeMultiplier={1.1}>
             {formatOccurrences(digit, occurrenceCount)}
           </Text>

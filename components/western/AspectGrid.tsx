@@ -44,7 +44,11 @@ function AspectLegend(): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-center">
       {ASPECT_TYPES.map((type) => (
-        <Touchable key={type} onPress={() => explainTerm(type)} className="min-h-11 flex-row items-center gap-1.5 px-2">
+        <Touchable
+          key={type}
+          onPress={() => explainTerm(type)}
+          className="min-h-11 min-w-[30%] flex-row items-center justify-center gap-1.5 px-2"
+        >
           <Glyph glyphId={type} color={getAspectColor(type)} size={ASPECT_GLYPH_SIZE} />
           <Text variant="label" color="secondary">
             {t(`terms.${type}`)}

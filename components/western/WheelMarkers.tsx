@@ -88,6 +88,8 @@ const MarkerSymbol = memo(function MarkerSymbol(props: MarkerProps & { isSelecte
   const { x, y, planet, metrics } = marker;
   const halfSize = metrics.glyphSize / 2;
   const degreePoint = getDegreePoint({ layout, marker });
+  const isDegreeAtRight = degreePoint !== null && degreePoint.x > x + metrics.glyphSize;
+  const retrogradeOffsetX = (isDegreeAtRight ? -1 : 1) * (halfSize + 2);
   return (
     <>
       {isSelected && (
@@ -105,7 +107,7 @@ const MarkerSymbol = memo(function MarkerSymbol(props: MarkerProps & { isSelecte
           text={t("marks.retrograde")}
           color={planet}
           fontSize={RETROGRADE_FONT_SIZE}
-          x={x + halfSize + 2}
+          x={x + retrogradeOffsetX}
           y={y + halfSize - 1}
         />
       )}

@@ -28,7 +28,7 @@ function CellRow({ branches, renderCell }: { branches: number[] } & Pick<PalaceG
 function VoidRow({ branches, voids }: { branches: number[] } & Pick<PalaceGridProps, "voids">): ReactNode {
   const { t } = useTranslation("ziwei");
   return (
-    <View aria-hidden className="pointer-events-none z-10 -my-2 h-4 flex-row justify-between">
+    <View aria-hidden className="pointer-events-none z-10 -mb-1 -mt-2 h-4 flex-row justify-between">
       {branches.map((branch) => (
         <View key={branch} className="w-1/4 flex-row items-center justify-center gap-px">
           {VOID_IDS.filter((voidId) => voids?.[voidId].includes(branch)).map((voidId) => (
