@@ -44,7 +44,7 @@ describe.each(["apple", "android"])("%s autolinking", (platform) => {
   test.each(LOCAL_MODULES)(
     "$packageName defines the functions that the app calls",
     ({ packageName, functionNames }) => {
-      expect(readLinkedClass(packageName).match(/(?<=Function\(")\w+/g)).toEqual(functionNames);
+      expect(readLinkedClass(packageName).match(/(?<=Function(?:<Unit>)?\(")\w+/g)).toEqual(functionNames);
     },
   );
 });
