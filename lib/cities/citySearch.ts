@@ -1,4 +1,5 @@
 import { type City, loadCityTable } from "./cities";
+import { filterCities, rankCities } from "./cityRanking";
 import { KEY_DELIMITER, splitSearchWords } from "./searchKey";
 
 /** Titles around a folded name, as in "tinh nghe an", "hue city" and "河内市". "Quần đảo" (islands) is not one. */
@@ -12,36 +13,6 @@ const MAX_ADDRESS_PART_COUNT = 3;
 
 function removeTitles(words: string[]): string[] {
   return words.join(" ").replace(ADMINISTRATIVE_TITLES, "").split(" ");
-}
-
-function filterCities(cities: City[], pattern: string): City[] {
-  return cities.filter(
-    ({ keyLists: { names, aliases, areas } }) =>
-      names.includes(pattern) || aliases.includes(pattern) || areas.includes(pattern),
-  );
-}
-
-/** Returns the cities that match `key`, best match first. Equal matches keep the order of `cities`. */
-function rankCities(cities: City[], key: string): City[] {
-  const prefixPattern = KEY_DELIMITER + key;
-  const exactPattern = prefixPattern + KEY_DELIMITER;
-  const rankedRules = [
-    { keyList: "names", pattern: exactPattern },
-    { keyList: "aliases", pattern: exactPattern },
-    { keyList: "names", pattern: prefixPattern },
-    { keyList: "aliases", pattern: prefixPattern },
-    { keyList: "areas", pattern: prefixPattern },
-    { keyList: "names", pattern: key },
-  ] as const;
-
-  const candidates = filterCities(cities, key);
-  const matches = new Set<City>();
-  for (const { keyList, pattern } of rankedRules) {
-    for (const city of candidates) {
-      if (city.keyLists[keyList].includes(pattern)) matches.add(city);
-    }
-  }
-  return Array.from(matches);
 }
 
 /** After a city's name the first area word suffices. After an area's name it would read "Mỹ Hòa" as "Mỹ, Hoa Kỳ". */
