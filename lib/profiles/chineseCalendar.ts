@@ -41,6 +41,7 @@ function getChineseOffsetHours(lunarYear: number): number {
   return lunarYear >= firstYear && lunarYear <= lastYear ? offsetHours : CHINA_OFFSET_HOURS;
 }
 
+/** Any other birthplace abroad follows the North's reform date, as for a Vietnamese family. */
 function wasChineseCalendarInUse(date: string, zoneId: string | null): boolean {
   if (zoneId !== null && CHINESE_CALENDAR_ZONE_IDS.includes(zoneId)) return true;
   return date < (zoneId === SOUTH_VIETNAM_ZONE_ID ? SOUTH_REFORM_DATE : NORTH_REFORM_DATE);

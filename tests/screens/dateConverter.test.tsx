@@ -38,7 +38,7 @@ describe("the date converter", () => {
     expect(screen.getByLabelText("Dương lịch: 5/2/2027")).toBeOnTheScreen();
   });
 
-  test("shows the South's historical lunar date for the North's Tết 1968", async () => {
+  test("shows the Chinese calendar's date for the North's Tết 1968", async () => {
     await enterDate("Dương lịch", "1968-01-29");
     expect(screen.getByText(/ghi ngày này là 30\/12 năm Đinh Mùi/)).toBeOnTheScreen();
   });
