@@ -1,5 +1,6 @@
 import { createScriptedRandomBytes } from "./randomBytes";
-import { renderApp } from "./renderApp";
+import { advanceTime, renderApp } from "./renderApp";
+import { pressButton } from "./userActions";
 
 export const QUESTION_LABEL = "Câu hỏi (không bắt buộc)";
 
@@ -7,4 +8,11 @@ export const QUESTION_LABEL = "Câu hỏi (không bắt buộc)";
 export function renderWithRandomBytes(url, bytes) {
   const randomSource = { getRandomBytes: createScriptedRandomBytes(bytes), createUuid: () => "reading-1" };
   return renderApp(url, { services: { randomSource } });
+}
+
+export const NOTE_LABEL = "Ghi chú (không bắt buộc)";
+
+export async function dismissSheet() {
+  await pressButton("Đóng");
+  await advanceTime(1000);
 }
